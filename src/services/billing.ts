@@ -1,0 +1,2 @@
+export type Billing = object;
+export type Connectivity = object;

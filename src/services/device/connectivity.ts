@@ -1,0 +1,5 @@
+import type { Connectivity } from '../billing';
+
+export function createDeviceConnectivity(): Connectivity {
+  return {};
+}

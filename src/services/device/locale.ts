@@ -1,0 +1,19 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+import type { LocaleSettings } from '@/lib/date-formats';
+
+import type { Clock } from '..';
+
+export function getDeviceLocaleSettings(): LocaleSettings {
+  const { uses24hourClock, firstWeekday } = getCalendars()[0];
+  return {
+    languageTag: getLocales()[0].languageTag,
+    uses24HourClock: uses24hourClock,
+    // expo-localization counts weekdays from 1 for Sunday.
+    firstWeekday: (firstWeekday ?? 1) - 1,
+  };
+}
+
+export function createDeviceClock(): Clock {
+  return { now: () => Date.now(), getTimeZone: () => getCalendars()[0].timeZone };
+}

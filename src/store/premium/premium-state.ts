@@ -1,0 +1,3 @@
+export type PremiumState = object;
+
+export const INITIAL_PREMIUM_STATE: PremiumState = {};

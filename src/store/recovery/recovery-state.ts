@@ -1,0 +1,5 @@
+export interface RecoveryState {
+  isRestoreOfferOpen: boolean;
+}
+
+export const INITIAL_RECOVERY_STATE: RecoveryState = { isRestoreOfferOpen: false };

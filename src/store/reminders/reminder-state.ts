@@ -1,0 +1,3 @@
+export type ReminderState = object;
+
+export const INITIAL_REMINDER_STATE: ReminderState = {};

@@ -1,0 +1,33 @@
+import { EMPTY_HISTORY, type History } from '@/lib/history/history';
+import type { Tracker } from '@/lib/model';
+import { canActivateTracker } from '@/lib/premium/gates';
+import { sortTrackers } from '@/lib/tracker-order';
+
+import type { AppState } from './state';
+
+export function selectHistory(state: AppState, trackerId: string): History {
+  return state.histories.get(trackerId) ?? EMPTY_HISTORY;
+}
+
+export function selectActiveTrackers(state: Pick<AppState, 'trackers'>): Tracker[] {
+  return [...state.trackers.values()].filter((tracker) => !tracker.archived);
+}
+
+/** Returns the active trackers in Home's order. */
+export function selectSortedTrackers(state: AppState): Tracker[] {
+  return sortTrackers(
+    selectActiveTrackers(state),
+    state.histories,
+    state.settings.sortMode,
+    state.today,
+  );
+}
+
+export function selectCanActivateTracker(state: AppState): boolean {
+  return canActivateTracker(selectActiveTrackers(state).length, state.isPremium);
+}
+
+/** False while the state may be incomplete, so reminders, widgets and the recovery copy stay. */
+export function selectCanSync(state: AppState): boolean {
+  return state.status === 'ready' && state.unreadableKeys.length === 0 && !state.isRestoreOfferOpen;
+}
