@@ -1,0 +1,81 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { LAYOUT } from '@/constants/layout';
+import { DEFAULT_MAX_FONT_SCALE } from '@/constants/typography';
+import { useTheme } from '@/hooks/use-theme';
+
+import { FieldError } from './field-error';
+
+export interface TextFieldProps extends TextInputProps {
+  /** The accessibility label. A `SectionLabel` shows the visible one. */
+  label: string;
+  error?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  error,
+  leading,
+  trailing,
+  style,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactNode {
+  const theme = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? theme.accent : theme.border;
+  return (
+    <View>
+      <View
+        style={[
+          styles.frame,
+          {
+            backgroundColor: theme.card,
+            borderColor: error ? theme.destructive : validBorderColor,
+          },
+        ]}
+      >
+        {leading}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={theme.textMuted}
+          selectionColor={theme.accent}
+          keyboardAppearance={theme.colorScheme}
+          maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
+          onFocus={() => setIsFocused(true)}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, { color: theme.text }, style]}
+          {...props}
+        />
+        {trailing}
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: LAYOUT.cardPadding,
+    borderRadius: LAYOUT.controlRadius,
+    borderWidth: 1,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: 0,
+    paddingVertical: 12,
+    fontSize: 16,
+  },
+});

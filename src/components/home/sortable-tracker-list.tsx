@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import { LAYOUT } from '@/constants/layout';
+import { useServices } from '@/hooks/use-app';
+import { useMoveTracker } from '@/hooks/use-move-tracker';
+import type { Tracker } from '@/lib/model';
+
+import { Icon } from '../base/icon';
+
+interface SortableTrackerListProps {
+  trackers: Tracker[];
+  renderTracker(tracker: Tracker): ReactElement;
+  header?: ReactElement;
+  footer?: ReactElement;
+  contentStyle: StyleProp<ViewStyle>;
+}
+
+/** A list whose rows are dragged by a handle. It mounts every row. */
+export function SortableTrackerList({
+  trackers,
+  renderTracker,
+  header,
+  footer,
+  contentStyle,
+}: SortableTrackerListProps): ReactNode {
+  const { haptics } = useServices();
+  const moveTracker = useMoveTracker(trackers);
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  return (
+    <Animated.ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={contentStyle}
+    >
+      {header}
+      <Sortable.Grid
+        customHandle
+        data={trackers}
+        rowGap={LAYOUT.cardGap}
+        scrollableRef={scrollRef}
+        dragActivationDelay={0}
+        activeItemScale={1.02}
+        inactiveItemOpacity={0.7}
+        overDrag="vertical"
+        itemEntering={null}
+        itemExiting={null}
+        onDragStart={() => haptics.playSelection()}
+        onDragEnd={({ fromIndex, toIndex }) => {
+          if (fromIndex !== toIndex) void moveTracker(trackers[fromIndex]!, toIndex - fromIndex);
+        }}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <View style={styles.tracker}>{renderTracker(item)}</View>
+            <Sortable.Handle>
+              <View aria-hidden testID="drag-handle" style={styles.handle}>
+                <Icon name="menu" tone="textMuted" />
+              </View>
+            </Sortable.Handle>
+          </View>
+        )}
+      />
+      {footer}
+    </Animated.ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginEnd: -12 },
+  tracker: { flex: 1 },
+  handle: { width: LAYOUT.touchTarget, height: 48, alignItems: 'center', justifyContent: 'center' },
+});

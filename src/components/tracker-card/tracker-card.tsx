@@ -1,0 +1,93 @@
+import { memo, type ReactNode } from 'react';
+import { View, type AccessibilityActionEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { LAYOUT } from '@/constants/layout';
+import { useHistory } from '@/hooks/use-app';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useHoldGesture } from '@/hooks/use-hold-gesture';
+import { showHoldHint } from '@/hooks/use-log-tracker';
+import { useTrackerPalette } from '@/hooks/use-theme';
+import type { Tracker } from '@/lib/model';
+
+import { CompletionAnimation } from '../completion/completion-animation';
+import { HoldFill } from '../logging/hold-fill';
+import { TrackerCardFace } from './tracker-card-face';
+
+const INNER_RADIUS = LAYOUT.cardRadius - 1;
+
+export const MOVE_ACTIONS = [
+  { name: 'moveUp', label: 'Move up' },
+  { name: 'moveDown', label: 'Move down' },
+];
+
+export interface TrackerCardProps {
+  tracker: Tracker;
+  matchingNote?: string;
+  /** Set while this tracker's completion animation plays. */
+  loggedEntryId?: string;
+  onLog(tracker: Tracker): void;
+  /** Set in manual sort. */
+  onMove?(tracker: Tracker, offset: -1 | 1): void;
+}
+
+/** A card that opens Detail on a tap and logs on a hold. */
+export const TrackerCard = memo(function TrackerCard({
+  tracker,
+  matchingNote,
+  loggedEntryId,
+  onLog,
+  onMove,
+}: TrackerCardProps): ReactNode {
+  const navigation = useAppNavigation();
+  const history = useHistory(tracker.id);
+  const palette = useTrackerPalette(tracker.color);
+  const openDetail = (): void => navigation.navigate('TrackerDetail', { trackerId: tracker.id });
+  const { gesture, progress } = useHoldGesture({
+    testId: tracker.id,
+    isHoldEnabled: !tracker.archived,
+    onHold: () => onLog(tracker),
+    onTap: openDetail,
+    onEarlyRelease: showHoldHint,
+  });
+
+  const accessibilityActions = [
+    { name: 'activate' },
+    ...(tracker.archived ? [] : [{ name: 'log', label: 'Log now' }]),
+    ...(onMove ? MOVE_ACTIONS : []),
+  ];
+
+  function handleAccessibilityAction({
+    nativeEvent: { actionName },
+  }: AccessibilityActionEvent): void {
+    if (actionName === 'activate') openDetail();
+    else if (actionName === 'log') onLog(tracker);
+    else onMove?.(tracker, actionName === 'moveUp' ? -1 : 1);
+  }
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false}>
+        <TrackerCardFace
+          testID="tracker-card"
+          role="button"
+          tracker={tracker}
+          history={history}
+          matchingNote={matchingNote}
+          accessibilityActions={accessibilityActions}
+          onAccessibilityAction={handleAccessibilityAction}
+          onAccessibilityTap={openDetail}
+        >
+          <HoldFill progress={progress} color={palette.tile} borderRadius={INNER_RADIUS} />
+          {loggedEntryId !== undefined && (
+            <CompletionAnimation
+              key={loggedEntryId}
+              color={tracker.color}
+              borderRadius={INNER_RADIUS}
+            />
+          )}
+        </TrackerCardFace>
+      </View>
+    </GestureDetector>
+  );
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import type { TrackerDraft } from '@/lib/drafts';
+import { trackerSchema, type Tracker } from '@/lib/model';
+
+import { TrackerCardFace } from '../tracker-card/tracker-card-face';
+import { useDraftHistory } from './use-draft-history';
+
+export function CardPreview({ tracker }: { tracker: Tracker | undefined }): ReactNode {
+  const [name, icon, color, reminderMode, reminderDays] = useWatch<
+    TrackerDraft,
+    ['name', 'icon', 'color', 'reminderMode', 'reminderDays']
+  >({
+    name: ['name', 'icon', 'color', 'reminderMode', 'reminderDays'],
+  });
+  const history = useDraftHistory(tracker?.id);
+  const previewTracker = {
+    name: name.trim() || 'New tracker',
+    icon,
+    color,
+    reminderMode,
+    reminderDays: trackerSchema.shape.reminderDays.catch(null).parse(reminderDays),
+    archived: tracker?.archived ?? false,
+    snoozedUntil: tracker?.snoozedUntil ?? null,
+  };
+  return <TrackerCardFace testID="card-preview" tracker={previewTracker} history={history} />;
+}

@@ -1,0 +1,32 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef } from 'react';
+
+import { useAppNavigation } from './use-app-navigation';
+import { useConfirm } from './use-confirm';
+
+/**
+ * Asks before the screen closes while `hasChanges` is true. Returns a function that lifts the
+ * guard, to call before navigating away after a save or a deletion.
+ */
+export function useDiscardGuard(hasChanges: boolean): () => void {
+  const navigation = useAppNavigation();
+  const requestConfirmation = useConfirm();
+  const isLifted = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const shouldClose =
+      isLifted.current ||
+      (await requestConfirmation({
+        title: 'Discard changes?',
+        message: "What you changed here hasn't been saved.",
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (shouldClose) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    isLifted.current = true;
+  };
+}

@@ -1,0 +1,51 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+
+import { CATEGORIES, type Category } from '@/constants/categories';
+import type { SortMode } from '@/lib/model';
+import { filterTrackers, type TrackerFilter, type TrackerMatch } from '@/lib/tracker-search';
+
+import { useAppState } from './use-app';
+import { useFrozenOrder } from './use-frozen-order';
+import { useSortedTrackers } from './use-sorted-trackers';
+
+export interface TrackerList {
+  matches: TrackerMatch[];
+  filter: TrackerFilter;
+  /** The categories in use among the active trackers, or among the archived ones in the archive. */
+  categories: Category[];
+  sortMode: SortMode;
+  updateFilter(changes: Partial<TrackerFilter>): void;
+}
+
+export function useTrackerList(isOrderFrozen: boolean): TrackerList {
+  const sortMode = useAppState((state) => state.settings.sortMode);
+  const trackersById = useAppState((state) => state.trackers);
+  const histories = useAppState((state) => state.histories);
+  const trackers = useFrozenOrder(useSortedTrackers(sortMode), isOrderFrozen);
+  const [requestedFilter, setRequestedFilter] = useState<TrackerFilter>({
+    isArchive: false,
+    category: null,
+    query: '',
+  });
+  const { isArchive } = requestedFilter;
+
+  const categories = useMemo(() => {
+    const listedTrackers = [...trackersById.values()].filter(
+      (tracker) => tracker.archived === isArchive,
+    );
+    return CATEGORIES.filter((category) =>
+      listedTrackers.some((tracker) => tracker.category === category),
+    );
+  }, [trackersById, isArchive]);
+  // The selected category can lose its last tracker to an edit, an archive or a deletion.
+  const category = categories.find((candidate) => candidate === requestedFilter.category) ?? null;
+  const query = useDeferredValue(requestedFilter.query);
+
+  return {
+    matches: filterTrackers(trackers, histories, { isArchive, category, query }),
+    filter: { ...requestedFilter, category },
+    categories,
+    sortMode,
+    updateFilter: (changes) => setRequestedFilter((filter) => ({ ...filter, ...changes })),
+  };
+}

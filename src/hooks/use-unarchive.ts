@@ -1,0 +1,15 @@
+import type { Tracker } from '@/lib/model';
+
+import { reportResult } from './toast';
+import { useActions } from './use-app';
+import { usePremiumGate } from './use-premium-gate';
+
+/** Returns a function that unarchives a tracker, by way of the Paywall at the free limit. */
+export function useUnarchive(): (tracker: Tracker) => Promise<void> {
+  const actions = useActions();
+  const { requireTrackerSlot } = usePremiumGate();
+  return async (tracker) => {
+    if (await requireTrackerSlot())
+      reportResult(await actions.setArchived(tracker.id, false), `Unarchived ${tracker.name}`);
+  };
+}

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+import { FloatingAddButton } from '@/components/home/floating-add-button';
+import { HomeEmptyState } from '@/components/home/home-empty-state';
+import { TrackerBrowser } from '@/components/home/tracker-browser';
+import { TabScreen } from '@/components/layout/tab-screen';
+import { useAppState } from '@/hooks/use-app';
+
+export function HomeScreen(): ReactNode {
+  const hasTrackers = useAppState((state) => state.trackers.size > 0);
+  if (hasTrackers) return <TrackerBrowser />;
+  return (
+    <TabScreen>
+      <HomeEmptyState />
+      <FloatingAddButton />
+    </TabScreen>
+  );
+}
