@@ -1,0 +1,48 @@
+import { Dimensions } from 'react-native';
+
+interface Fiber {
+  return: Fiber | null;
+  memoizedProps: { maxFontSizeMultiplier?: number } | null;
+}
+
+const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span, input, textarea';
+/** The React components between a text's DOM element and the app's `Text` element. */
+const MAX_FIBER_DEPTH = 4;
+
+/** react-native-web drops `maxFontSizeMultiplier`, so read it from React's tree. */
+function getMaxFontScale(element: HTMLElement): number {
+  let fiber = Object.entries(element).find(([key]) =>
+    key.startsWith('__reactFiber'),
+  )?.[1] as Fiber | null;
+  for (let depth = 0; fiber && depth < MAX_FIBER_DEPTH; depth += 1) {
+    const maxFontScale = fiber.memoizedProps?.maxFontSizeMultiplier;
+    if (maxFontScale) return maxFontScale;
+    fiber = fiber.return;
+  }
+  return 1;
+}
+
+/** Approximates the phone's text size setting, which a browser does not report or apply. */
+export function simulateFontScale(fontScale: number): void {
+  const getDimensions = Dimensions.get.bind(Dimensions);
+  Dimensions.get = (dimension) => Object.assign(getDimensions(dimension), { fontScale });
+  const addEventListener = Dimensions.addEventListener.bind(Dimensions);
+  Dimensions.addEventListener = (type, listener) =>
+    addEventListener(type, () =>
+      listener({ window: Dimensions.get('window'), screen: Dimensions.get('screen') }),
+    );
+
+  const scaledElements = new WeakSet<HTMLElement>();
+  new MutationObserver(() => {
+    for (const element of document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)) {
+      if (scaledElements.has(element)) continue;
+      scaledElements.add(element);
+      const scale = Math.min(fontScale, getMaxFontScale(element));
+      if (scale === 1) continue;
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+      element.style.lineHeight =
+        lineHeight === 'normal' ? '' : `${parseFloat(lineHeight) * scale}px`;
+    }
+  }).observe(document.body, { childList: true, subtree: true });
+}

@@ -1,0 +1,15 @@
+/** Makes the page behave like a phone's views. */
+const PAGE_STYLES = `
+  /* Gesture detectors set touch-action: none, which would block scrolling over them. */
+  [style*='touch-action: none']:not(:has(> [data-testid='drag-handle']), :has(> [data-testid='sheet-handle'])) {
+    touch-action: pan-x pan-y !important;
+  }
+  * { scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
+  :focus { outline: none; }
+`;
+
+export function addPageStyles(): void {
+  const style = document.createElement('style');
+  style.textContent = PAGE_STYLES;
+  document.head.append(style);
+}

@@ -1,0 +1,26 @@
+import { getTimeDaysAgo } from './time';
+
+/**
+ * Returns a dataset tracker whose id is its name in kebab case. `daysAgo` lists one entry per
+ * number; `entries` lists them in full.
+ */
+export function buildDatasetTracker(name, { daysAgo = [], ...fields } = {}) {
+  return {
+    id: name.toLowerCase().replaceAll(' ', '-'),
+    name,
+    createdAt: getTimeDaysAgo(400),
+    entries: daysAgo.map((dayCount) => ({ occurredAt: getTimeDaysAgo(dayCount) })),
+    ...fields,
+  };
+}
+
+/** Returns one entry per timestamp, for the pure functions in `lib/`. */
+export function buildEntries(timestamps) {
+  return timestamps.map((occurredAt, index) => ({
+    id: `entry-${index}`,
+    trackerId: 'tracker',
+    occurredAt,
+    note: null,
+    createdAt: occurredAt + 1,
+  }));
+}
