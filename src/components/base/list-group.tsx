@@ -27,6 +27,8 @@ export function ListGroup({ children }: { children: ReactNode }): ReactNode {
 interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string;
   icon?: IconName;
+  /** Shown before the label, such as a tracker's icon tile. */
+  leading?: ReactNode;
   description?: string;
   value?: string;
   tone?: ForegroundToken;
@@ -37,6 +39,7 @@ interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
 export function ListRow({
   label,
   icon,
+  leading,
   description,
   value,
   tone,
@@ -53,6 +56,7 @@ export function ListRow({
   const content = (
     <>
       {icon && <Icon name={icon} tone={tone ?? 'accent'} />}
+      {leading}
       <View style={styles.text}>
         <AppText variant="bodyLarge" tone={tone}>
           {label}
