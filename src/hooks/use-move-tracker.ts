@@ -1,16 +1,25 @@
 import { AccessibilityInfo } from 'react-native';
 
+import type { Category } from '@/constants/categories';
 import type { Tracker } from '@/lib/model';
+import { selectSortedTrackers } from '@/store/selectors';
 
 import { reportResult } from './toast';
-import { useActions } from './use-app';
+import { useActions, useAppStore } from './use-app';
 
-/** Returns a function that moves a tracker by `offset` positions among the listed `trackers`. */
-export function useMoveTracker(
-  trackers: readonly Tracker[],
-): (tracker: Tracker, offset: number) => Promise<void> {
+export type MoveTracker = (tracker: Tracker, offset: number) => Promise<void>;
+
+/**
+ * Returns a function for manual sort that moves a tracker by `offset` positions among the active
+ * trackers of `category`, or among all of them for `null`.
+ */
+export function useMoveTracker(category: Category | null): MoveTracker {
   const actions = useActions();
+  const store = useAppStore();
   return async (tracker, offset) => {
+    const trackers = selectSortedTrackers(store.getState()).filter(
+      (candidate) => category === null || candidate.category === category,
+    );
     const targetIndex = trackers.findIndex(({ id }) => id === tracker.id) + offset;
     const target = trackers[targetIndex];
     if (target && reportResult(await actions.moveTracker(tracker.id, target.id))) {

@@ -8,12 +8,13 @@ import { useSortedTrackers } from '@/hooks/use-sorted-trackers';
 
 export function ReorderTrackersScreen(): ReactNode {
   const trackers = useSortedTrackers('manual').filter((tracker) => !tracker.archived);
-  const moveTracker = useMoveTracker(trackers);
+  const moveTracker = useMoveTracker(null);
   const contentPadding = useContentPadding();
   return (
     <Screen title="Reorder trackers">
       <SortableTrackerList
         trackers={trackers}
+        onMove={moveTracker}
         renderTracker={(tracker) => <ReorderRow tracker={tracker} onMove={moveTracker} />}
         contentStyle={contentPadding}
       />

@@ -5,7 +5,7 @@ import Sortable from 'react-native-sortables';
 
 import { LAYOUT } from '@/constants/layout';
 import { useServices } from '@/hooks/use-app';
-import { useMoveTracker } from '@/hooks/use-move-tracker';
+import type { MoveTracker } from '@/hooks/use-move-tracker';
 import type { Tracker } from '@/lib/model';
 
 import { Icon } from '../base/icon';
@@ -14,7 +14,7 @@ interface SortableTrackerListProps {
   trackers: Tracker[];
   renderTracker(tracker: Tracker): ReactElement;
   header?: ReactElement;
-  footer?: ReactElement;
+  onMove: MoveTracker;
   contentStyle: StyleProp<ViewStyle>;
 }
 
@@ -23,11 +23,11 @@ export function SortableTrackerList({
   trackers,
   renderTracker,
   header,
-  footer,
+  onMove,
   contentStyle,
 }: SortableTrackerListProps): ReactNode {
   const { haptics } = useServices();
-  const moveTracker = useMoveTracker(trackers);
+
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   return (
     <Animated.ScrollView
@@ -49,7 +49,7 @@ export function SortableTrackerList({
         itemExiting={null}
         onDragStart={() => haptics.playSelection()}
         onDragEnd={({ fromIndex, toIndex }) => {
-          if (fromIndex !== toIndex) void moveTracker(trackers[fromIndex]!, toIndex - fromIndex);
+          if (fromIndex !== toIndex) void onMove(trackers[fromIndex]!, toIndex - fromIndex);
         }}
         renderItem={({ item }) => (
           <View style={styles.row}>
@@ -62,7 +62,6 @@ export function SortableTrackerList({
           </View>
         )}
       />
-      {footer}
     </Animated.ScrollView>
   );
 }

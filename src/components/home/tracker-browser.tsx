@@ -30,8 +30,7 @@ export function TrackerBrowser(): ReactNode {
   const navigation = useAppNavigation();
   const { logTracker, loggedEntry, isLogging } = useLogTracker();
   const { matches, filter, categories, sortMode, updateFilter } = useTrackerList(isLogging);
-  const trackers = matches.map((match) => match.tracker);
-  const moveTracker = useMoveTracker(trackers);
+  const moveTracker = useMoveTracker(filter.category);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   const canReorder =
@@ -105,7 +104,8 @@ export function TrackerBrowser(): ReactNode {
       )}
       {isDraggable ? (
         <SortableTrackerList
-          trackers={trackers}
+          trackers={matches.map((match) => match.tracker)}
+          onMove={moveTracker}
           renderTracker={(tracker) => renderCard({ tracker })}
           header={header}
           contentStyle={cardListStyles.content}
