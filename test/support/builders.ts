@@ -1,3 +1,7 @@
+import { getTrackerDraft } from '@/lib/drafts';
+import { createHistory } from '@/lib/history/history';
+import { buildTracker } from '@/lib/model';
+
 import { getTimeDaysAgo } from './time';
 
 /**
@@ -23,4 +27,17 @@ export function buildEntries(timestamps) {
     note: null,
     createdAt: occurredAt + 1,
   }));
+}
+
+/** Returns the history of one entry per number in `daysAgo`. */
+export function buildHistory(daysAgo) {
+  return createHistory(buildEntries(daysAgo.map((dayCount) => getTimeDaysAgo(dayCount))));
+}
+
+/** Returns a valid draft of a blank tracker, with `fields` applied. */
+export function buildTrackerDraft(fields) {
+  return {
+    ...getTrackerDraft(buildTracker({ id: '', name: 'Water ferns', createdAt: 0 })),
+    ...fields,
+  };
 }

@@ -10,6 +10,9 @@ export class FakeStorage {
   unreadableKeys = new Set();
   isKeyListUnreadable = false;
   writtenByteCount = 0;
+  failedWriteCount = 0;
+  /** True from the first failure of a persistent fault until it is cleared. */
+  isWriteFailing = false;
   #remainingWriteCount = Infinity;
   #isFailurePersistent = false;
 
@@ -21,6 +24,7 @@ export class FakeStorage {
 
   clearWriteFailure() {
     this.#remainingWriteCount = Infinity;
+    this.isWriteFailing = false;
   }
 
   async getAllKeys() {
@@ -70,6 +74,8 @@ export class FakeStorage {
       this.#remainingWriteCount -= 1;
       return;
     }
+    this.failedWriteCount += 1;
+    this.isWriteFailing = true;
     if (!this.#isFailurePersistent) this.clearWriteFailure();
     throw new Error(`Write of ${key} failed`);
   }
