@@ -1,12 +1,11 @@
 import { openRepository } from '@/store/persistence/repository';
 
-/** Gives the user a lifetime purchase before the app starts. */
-export async function grantPremium(services) {
+/** Gives the user Premium from `source`, in the store and in the cache, before the app starts. */
+export async function grantPremium(services, source = 'lifetime') {
+  services.billing.setEntitlementSource(source);
   const { repository } = await openRepository(services.storage);
   await repository.saveEntitlement({
-    isPremium: true,
-    source: 'lifetime',
-    expiresAt: null,
+    ...services.billing.entitlement,
     checkedAt: services.clock.now(),
   });
 }

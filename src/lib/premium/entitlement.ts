@@ -1,8 +1,10 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { CachedEntitlement, Timestamp } from '../model';
+import type { CachedEntitlement, Entitlement, Timestamp } from '../model';
 
 export const ENTITLEMENT_CACHE_DURATION_MS = 7 * millisecondsInDay;
+
+export const FREE_ENTITLEMENT: Entitlement = { isPremium: false, source: 'none', expiresAt: null };
 
 /** True if the store's last answer granted Premium and is at most 7 days old. */
 export function hasPremium(entitlement: CachedEntitlement | null, now: Timestamp): boolean {
@@ -11,4 +13,20 @@ export function hasPremium(entitlement: CachedEntitlement | null, now: Timestamp
     entitlement.isPremium &&
     now <= entitlement.checkedAt + ENTITLEMENT_CACHE_DURATION_MS
   );
+}
+
+/**
+ * Returns the cache after the store's `answer`, or `cached` itself if there is nothing to write.
+ * The cache exists only once the user has had Premium, so one without Premium means a lapse.
+ */
+export function applyStoreAnswer(
+  cached: CachedEntitlement | null,
+  answer: CachedEntitlement,
+  now: Timestamp,
+): CachedEntitlement | null {
+  if (!answer.isPremium && !cached?.isPremium) return cached;
+  // A `checkedAt` after `now` comes from a clock change, not from a newer answer.
+  const isSuperseded =
+    cached !== null && answer.checkedAt < cached.checkedAt && cached.checkedAt <= now;
+  return isSuperseded ? cached : answer;
 }

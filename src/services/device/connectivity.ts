@@ -1,5 +1,12 @@
+import { addEventListener, configure, fetch as fetchState } from '@react-native-community/netinfo';
+
 import type { Connectivity } from '../billing';
 
 export function createDeviceConnectivity(): Connectivity {
-  return {};
+  // By default netinfo polls a Google URL on iOS.
+  configure({ reachabilityShouldRun: () => false });
+  return {
+    checkIsOffline: async () => (await fetchState()).isConnected === false,
+    onChange: (listener) => addEventListener((state) => listener(state.isConnected === false)),
+  };
 }

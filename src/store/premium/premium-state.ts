@@ -1,3 +1,6 @@
-export type PremiumState = object;
+export interface PremiumState {
+  /** A purchase made since launch awaits approval or payment. */
+  isPurchasePending: boolean;
+}
 
-export const INITIAL_PREMIUM_STATE: PremiumState = {};
+export const INITIAL_PREMIUM_STATE: PremiumState = { isPurchasePending: false };

@@ -1,0 +1,28 @@
+import { FREE_TRACKER_LIMIT } from '@/constants/limits';
+import type { PaywallReason } from '@/constants/routes';
+
+interface PaywallPitch {
+  title: string;
+  message: string;
+}
+
+const LIMIT_TITLE = 'Room for everything';
+const STYLE_TITLE = 'Make it yours';
+
+/** Returns the Paywall's heading and the sentence that says why it opened. */
+export function getPaywallPitch(reason: PaywallReason, activeTrackerCount: number): PaywallPitch {
+  if (reason === 'settings') {
+    return {
+      title: LIMIT_TITLE,
+      message: 'History, reminders, widgets and export are always free. Premium adds:',
+    };
+  }
+  if (reason === 'trackerLimit') {
+    const usage =
+      activeTrackerCount > FREE_TRACKER_LIMIT
+        ? `Your ${activeTrackerCount} trackers stay, but the free plan has room for ${FREE_TRACKER_LIMIT}.`
+        : `You're using all ${FREE_TRACKER_LIMIT} free trackers.`;
+    return { title: LIMIT_TITLE, message: `${usage} Premium removes the limit.` };
+  }
+  return { title: STYLE_TITLE, message: `That ${reason} is part of Premium, along with:` };
+}
