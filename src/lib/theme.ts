@@ -4,10 +4,11 @@ import {
   type ColorScheme,
   type Gradient,
   type ThemeColors,
+  type ThemeDefinition,
   type ThemeId,
 } from '@/constants/themes';
 
-import { setAlpha } from './color';
+import { compositeColors, setAlpha } from './color';
 
 export interface Theme extends Palette, ThemeColors {
   colorScheme: ColorScheme;
@@ -29,6 +30,16 @@ export type ForegroundToken =
   | 'success'
   | 'destructive';
 
+/** Opaque in light, where the glow beneath a translucent fill would take accent text under 4.5:1. */
+function getSelectionFill(
+  { buttonFill, light }: ThemeDefinition,
+  colorScheme: ColorScheme,
+): string {
+  return colorScheme === 'dark'
+    ? setAlpha(buttonFill, 0.2)
+    : compositeColors(light.surface, setAlpha(buttonFill, 0.16));
+}
+
 export function createTheme(themeId: ThemeId, colorScheme: ColorScheme): Theme {
   const definition = THEMES[themeId];
   return {
@@ -37,7 +48,7 @@ export function createTheme(themeId: ThemeId, colorScheme: ColorScheme): Theme {
     colorScheme,
     header: definition.header,
     buttonFill: definition.buttonFill,
-    selectionFill: setAlpha(definition.buttonFill, colorScheme === 'dark' ? 0.2 : 0.12),
+    selectionFill: getSelectionFill(definition, colorScheme),
     cardShadow: CARD_SHADOWS[colorScheme],
   };
 }
