@@ -17,6 +17,8 @@ export type StackParams = {
   TrackerDetail: { trackerId: string };
   /** Without `entryId`, adds an entry, on the day number `day` if given. */
   EditEntry: { trackerId: string; entryId?: string; day?: number; shouldFocusNote?: boolean };
+  /** Leads to `EditEntry` for a new entry on the day number `day`. */
+  ChooseTracker: { day: number };
   ReorderTrackers: undefined;
   Settings: undefined;
   AnimationStyle: undefined;

@@ -9,6 +9,7 @@ import type { StackParams } from '@/constants/routes';
 import { AboutScreen } from '@/screens/about-screen';
 import { AddTrackerScreen } from '@/screens/add-tracker-screen';
 import { AnimationStyleScreen } from '@/screens/animation-style-screen';
+import { ChooseTrackerScreen } from '@/screens/choose-tracker-screen';
 import { EditEntryScreen } from '@/screens/edit-entry-screen';
 import { EditTrackerScreen } from '@/screens/edit-tracker-screen';
 import { ImportScreen } from '@/screens/import-screen';
@@ -58,6 +59,11 @@ export function StackNavigator(): ReactNode {
       />
       <Stack.Screen name="TrackerDetail" getComponent={() => TrackerDetailScreen} />
       <Stack.Screen name="EditEntry" getComponent={() => EditEntryScreen} options={SHEET_SCREEN} />
+      <Stack.Screen
+        name="ChooseTracker"
+        getComponent={() => ChooseTrackerScreen}
+        options={RISING_SCREEN}
+      />
       <Stack.Screen name="ReorderTrackers" getComponent={() => ReorderTrackersScreen} />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="AnimationStyle" getComponent={() => AnimationStyleScreen} />

@@ -62,7 +62,7 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactNode {
   return (
     <View style={[styles.host, { bottom: bottomOffset }]}>
-      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={0} />
+      <Toast type="message" config={TOAST_CONFIG} position="bottom" bottomOffset={0} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useToday } from '@/hooks/use-app';
 import { useDateFormats } from '@/hooks/use-date-formats';
 import { useTheme, useTrackerPalette } from '@/hooks/use-theme';
 import {
-  formatDueStatus,
+  formatRemainingDays,
   formatEstimateBasis,
   formatRemainingLogs,
   ZERO_INTERVAL_CAPTION,
@@ -29,18 +29,13 @@ function EstimateBadge({
 }: EstimateCardProps & { estimate: Estimate }): ReactNode {
   const theme = useTheme();
   const today = useToday();
-  const formats = useDateFormats();
   const palette = useTrackerPalette(tracker.color);
   const needsAttention = getDue(tracker, history, today)?.needsAttention;
   const pastColor = needsAttention ? theme.attention : theme.textMuted;
   return (
     <View style={[styles.badge, { backgroundColor: theme.card, borderColor: theme.border }]}>
       <AppText variant="caption" style={{ color: today > estimate.day ? pastColor : palette.text }}>
-        {formatDueStatus(
-          { day: estimate.day, source: 'estimate', isSnoozed: false },
-          today,
-          formats,
-        )}
+        {formatRemainingDays(estimate.day - today, 'estimate')}
       </AppText>
     </View>
   );

@@ -37,7 +37,7 @@ export function IntervalChart({ entries, median, color }: IntervalChartProps): R
   const getY = (fraction: number): number => 0.5 + (1 - fraction) * (PLOT_HEIGHT - 1);
   const formatDay = (day: number): string => formats.formatMonthDay(day, today);
   const formatBar = (bar: IntervalBar): string =>
-    `${formatDayCount(bar.intervalDays)}, ${formatDay(bar.startDay)} – ${formatDay(bar.endDay)}`;
+    `${formatDayCount(bar.intervalDays)}, ${formats.formatMonthDay(bar.startDay, bar.endDay)} – ${formatDay(bar.endDay)}`;
   const textAlternative = `Days between entries, oldest first: ${bars.map((bar) => bar.intervalDays).join(', ')}. Median ${formatDayCount(median)}.`;
 
   return (

@@ -43,7 +43,7 @@ export function ProgressRing({
       strokeLinecap="round"
     >
       {progress === null ? (
-        <Circle cx={CENTER} cy={CENTER} r={RADIUS} stroke={track} />
+        <Circle cx={CENTER} cy={CENTER} r={RADIUS} stroke={color} strokeOpacity={0.25} />
       ) : (
         Array.from({ length: progress.notchCount }, (_, index) => {
           const isFilled = index < progress.filledCount;

@@ -41,7 +41,7 @@ export function Screen({
               role="heading"
               variant="name"
               isCentered
-              numberOfLines={2}
+              numberOfLines={3}
               maxFontSizeMultiplier={1.4}
             >
               {title}

@@ -33,6 +33,12 @@ export function formatSnoozeEnd(endDay: DayNumber, today: DayNumber, formats: Da
   return `Snoozed until ${formats.formatMonthDay(endDay, today)}`;
 }
 
+/** `In about 30 days`, `Around today`, `3 days past estimate` */
+export function formatRemainingDays(dayCount: number, source: Due['source']): string {
+  if (dayCount < 0) return `${formatDayCount(-dayCount)} past ${source}`;
+  return dayCount === 0 ? 'Around today' : `In about ${formatDayCount(dayCount)}`;
+}
+
 /** `In about 2 days`, `Around Jan 29`, `3 days past estimate`, `Snoozed until Mar 1` */
 export function formatDueStatus(
   due: Pick<Due, 'day' | 'source' | 'isSnoozed'>,
@@ -40,10 +46,8 @@ export function formatDueStatus(
   formats: DateFormats,
 ): string {
   if (due.isSnoozed) return formatSnoozeEnd(due.day, today, formats);
-  const remainingDays = due.day - today;
-  if (remainingDays < 0) return `${formatDayCount(-remainingDays)} past ${due.source}`;
-  if (remainingDays === 0) return 'Around today';
-  if (remainingDays <= MAX_RELATIVE_DAY_COUNT) return `In about ${formatDayCount(remainingDays)}`;
+  if (due.day - today <= MAX_RELATIVE_DAY_COUNT)
+    return formatRemainingDays(due.day - today, due.source);
   return `Around ${formats.formatMonthDay(due.day, today)}`;
 }
 
