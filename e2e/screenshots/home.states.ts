@@ -7,7 +7,7 @@ import {
   tapButton,
 } from '../support/app';
 import { captureState } from '../support/screenshots';
-import { holdElement, startTouch } from '../support/touch';
+import { holdElement, startDrag, startTouch } from '../support/touch';
 
 const FERNS = buildDatasetTracker('Water ferns', {
   icon: 'sprout-outline',
@@ -90,7 +90,7 @@ captureState('home-sort-name', (page) => selectSort(page, 'Name'));
 captureState('home-sort-manual', (page) => selectSort(page, 'Manual'));
 captureState('home-dragging', async (page) => {
   await selectSort(page, 'Manual');
-  await (await startTouch(page.getByTestId('drag-handle').first())).moveBy(0, 50);
+  await (await startDrag(page)).moveBy(0, 50);
 });
 captureState('home-reorder-screen', async (page) => {
   await selectSort(page, 'Manual', 'large');

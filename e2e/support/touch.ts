@@ -32,3 +32,10 @@ export async function holdElement(locator, durationMs = HOLD_DURATION_MS) {
     .evaluate((delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)), durationMs);
   await touch.release();
 }
+
+/** Puts a finger on the first drag handle, once the list has measured and positioned its rows. */
+export async function startDrag(page) {
+  const handle = page.getByTestId('drag-handle').first();
+  await page.locator('[style*="position: absolute"]', { has: handle }).first().waitFor();
+  return startTouch(handle);
+}

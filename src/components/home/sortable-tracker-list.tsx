@@ -42,6 +42,8 @@ export function SortableTrackerList({
         rowGap={LAYOUT.cardGap}
         scrollableRef={scrollRef}
         dragActivationDelay={0}
+        // A handle drags at once, so a fast first movement must not cancel it.
+        dragActivationFailOffset={Infinity}
         activeItemScale={1.02}
         inactiveItemOpacity={0.7}
         overDrag="vertical"
