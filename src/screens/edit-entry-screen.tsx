@@ -31,6 +31,7 @@ export function EditEntryScreen({ navigation, route }: ScreenProps<'EditEntry'>)
       title={entry ? 'Edit entry' : 'Add past entry'}
       subtitle={tracker?.name}
       canSwipeToClose={!hasChanges}
+      shouldKeepEndVisible
       onClose={() => navigation.isFocused() && navigation.goBack()}
     >
       <View style={styles.fields}>

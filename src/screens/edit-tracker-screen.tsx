@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/base/button';
 import { FieldError } from '@/components/base/field-error';
 import { ListGroup, ListRow } from '@/components/base/list-group';
-import { Screen, ScreenFooter, ScreenScrollView } from '@/components/layout/screen';
+import { FormLayout } from '@/components/layout/form-layout';
+import { Screen } from '@/components/layout/screen';
 import { ReminderField } from '@/components/reminders/reminder-field';
 import { CardPreview } from '@/components/tracker-form/card-preview';
 import { CategoryField } from '@/components/tracker-form/category-field';
@@ -29,57 +29,58 @@ export function EditTrackerScreen({ route: { params } }: ScreenProps<'EditTracke
   const unarchiveTracker = useUnarchive();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <Screen title={isNew ? 'New tracker' : 'Edit tracker'} dismissKind="close">
-        <ScreenScrollView>
-          <FormProvider {...form}>
-            <CardPreview tracker={tracker} />
-            <NameField />
-            <CategoryField />
-            <IconField savedIcon={tracker?.icon} />
-            <ColorField savedColor={tracker?.color} />
-            {isNew && <LastDoneField />}
-            <ReminderField
-              tracker={tracker}
-              templateId={tracker?.templateId ?? params.templateId ?? null}
-            />
-          </FormProvider>
-          {tracker && (
-            <View style={styles.management}>
-              <ListGroup>
-                {tracker.archived ? (
-                  <ListRow
-                    icon="rotate-ccw"
-                    label="Unarchive tracker"
-                    trailing={null}
-                    onPress={() => unarchiveTracker(tracker)}
-                  />
-                ) : (
-                  <ListRow
-                    icon="archive"
-                    label="Archive tracker"
-                    trailing={null}
-                    onPress={() => archiveTracker(tracker)}
-                  />
-                )}
+    <Screen title={isNew ? 'New tracker' : 'Edit tracker'} dismissKind="close">
+      <FormLayout
+        footer={
+          <>
+            <FieldError message={saveError} />
+            <Button label="Save" onPress={saveTracker} />
+          </>
+        }
+      >
+        <FormProvider {...form}>
+          <CardPreview tracker={tracker} />
+          <NameField />
+          <CategoryField />
+          <IconField savedIcon={tracker?.icon} />
+          <ColorField savedColor={tracker?.color} />
+          {isNew && <LastDoneField />}
+          <ReminderField
+            tracker={tracker}
+            templateId={tracker?.templateId ?? params.templateId ?? null}
+          />
+        </FormProvider>
+        {tracker && (
+          <View style={styles.management}>
+            <ListGroup>
+              {tracker.archived ? (
                 <ListRow
-                  icon="trash-2"
-                  tone="destructive"
-                  label="Delete tracker"
+                  icon="rotate-ccw"
+                  label="Unarchive tracker"
                   trailing={null}
-                  onPress={() => deleteTracker(tracker)}
+                  onPress={() => unarchiveTracker(tracker)}
                 />
-              </ListGroup>
-            </View>
-          )}
-        </ScreenScrollView>
-        <ScreenFooter>
-          <FieldError message={saveError} />
-          <Button label="Save" onPress={saveTracker} />
-        </ScreenFooter>
-      </Screen>
-    </KeyboardAvoidingView>
+              ) : (
+                <ListRow
+                  icon="archive"
+                  label="Archive tracker"
+                  trailing={null}
+                  onPress={() => archiveTracker(tracker)}
+                />
+              )}
+              <ListRow
+                icon="trash-2"
+                tone="destructive"
+                label="Delete tracker"
+                trailing={null}
+                onPress={() => deleteTracker(tracker)}
+              />
+            </ListGroup>
+          </View>
+        )}
+      </FormLayout>
+    </Screen>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, management: { marginTop: 28 } });
+const styles = StyleSheet.create({ management: { marginTop: 28 } });

@@ -1,8 +1,11 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardEvents } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LAYOUT } from '@/constants/layout';
@@ -18,6 +21,8 @@ interface SheetProps {
   onClose(): void;
   /** Turn it off while closing needs a confirmation. */
   canSwipeToClose?: boolean;
+  /** For a form that ends with a text field and its buttons: keeps them above the keyboard. */
+  shouldKeepEndVisible?: boolean;
   children: ReactNode;
 }
 
@@ -27,10 +32,21 @@ export function SheetFrame({
   subtitle,
   onClose,
   canSwipeToClose = true,
+  shouldKeepEndVisible = false,
   children,
 }: SheetProps): ReactNode {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+
+  useEffect(() => {
+    if (!shouldKeepEndVisible) return;
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
+      scrollRef.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, [shouldKeepEndVisible]);
+
   return (
     <GestureHandlerRootView style={[styles.fill, { backgroundColor: theme.scrim }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -49,6 +65,7 @@ export function SheetFrame({
             style={[styles.sheet, { backgroundColor: theme.surface }]}
           >
             <BottomSheetScrollView
+              ref={scrollRef}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.content,
