@@ -1,3 +1,8 @@
-export type ReminderState = object;
+import type { ReminderPermission } from '@/services/reminders';
 
-export const INITIAL_REMINDER_STATE: ReminderState = {};
+export interface ReminderState {
+  /** `null` until it has been read. */
+  reminderPermission: ReminderPermission | null;
+}
+
+export const INITIAL_REMINDER_STATE: ReminderState = { reminderPermission: null };
