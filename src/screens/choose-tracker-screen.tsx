@@ -1,5 +1,23 @@
 import type { ReactNode } from 'react';
 
-export function ChooseTrackerScreen(): ReactNode {
-  return null;
+import { TrackerChooser } from '@/components/calendar/tracker-chooser';
+import { Screen } from '@/components/layout/screen';
+import { useToday } from '@/hooks/use-app';
+import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { useDateFormats } from '@/hooks/use-date-formats';
+
+export function ChooseTrackerScreen({
+  navigation,
+  route,
+}: ScreenProps<'ChooseTracker'>): ReactNode {
+  const { day } = route.params;
+  const today = useToday();
+  const formats = useDateFormats();
+  return (
+    <Screen title={`Add entry on ${formats.formatMonthDay(day, today)}`} dismissKind="close">
+      <TrackerChooser
+        onChoose={(trackerId) => navigation.replace('EditEntry', { trackerId, day })}
+      />
+    </Screen>
+  );
 }

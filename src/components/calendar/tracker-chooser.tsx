@@ -1,0 +1,77 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LAYOUT } from '@/constants/layout';
+import { useAppState, useToday } from '@/hooks/use-app';
+import { useSortedTrackers } from '@/hooks/use-sorted-trackers';
+import { getDaysSince } from '@/lib/days';
+import { formatDaysSince } from '@/lib/history/captions';
+import type { Tracker } from '@/lib/model';
+import { createTextMatcher } from '@/lib/text';
+
+import { EmptyState } from '../base/empty-state';
+import { SearchField } from '../base/search-field';
+import { useContentPadding } from '../layout/screen';
+import { TrackerRow } from './tracker-row';
+
+const MIN_SEARCH_TRACKER_COUNT = 9;
+
+/** The active trackers by name, with a search field when they are many. */
+export function TrackerChooser({ onChoose }: { onChoose(trackerId: string): void }): ReactNode {
+  const today = useToday();
+  const contentPadding = useContentPadding();
+  const histories = useAppState((state) => state.histories);
+  const trackers = useSortedTrackers('name').filter((tracker) => !tracker.archived);
+  const [query, setQuery] = useState('');
+  const isMatch = createTextMatcher(query);
+  const matches = query === '' ? trackers : trackers.filter((tracker) => isMatch(tracker.name));
+  const listRef = useRef<FlashListRef<Tracker>>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [query]);
+
+  function formatCaption(trackerId: string): string {
+    const lastDay = histories.get(trackerId)?.lastDay ?? null;
+    return formatDaysSince(lastDay === null ? null : getDaysSince(lastDay, today));
+  }
+
+  return (
+    <>
+      {trackers.length >= MIN_SEARCH_TRACKER_COUNT && (
+        <View style={styles.search}>
+          <SearchField label="Search trackers" value={query} onChangeText={setQuery} />
+        </View>
+      )}
+      <FlashList
+        ref={listRef}
+        data={matches}
+        keyExtractor={(tracker) => tracker.id}
+        renderItem={({ item: tracker, index }) => (
+          <TrackerRow
+            testID="tracker-choice"
+            tracker={tracker}
+            caption={formatCaption(tracker.id)}
+            isFirst={index === 0}
+            isLast={index === matches.length - 1}
+            onPress={() => onChoose(tracker.id)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search"
+            title="Nothing found"
+            message={`No active tracker matches “${query.trim()}”.`}
+          />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={contentPadding}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: LAYOUT.screenMargin, marginTop: 2, marginBottom: LAYOUT.cardGap },
+});
