@@ -13,6 +13,7 @@ import { createBrowserReminders } from './browser-reminders';
 import { createBrowserStorage } from './browser-storage';
 import { createBrowserWidgets } from './browser-widgets';
 import { simulateFontScale } from './font-scale';
+import { preventHiddenOverflowScroll } from './hidden-overflow';
 import { addPageStyles } from './page-styles';
 import { suppressClicksAfterHolds } from './synthetic-clicks';
 
@@ -33,6 +34,7 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   const { widgets, controls: widgetControls } = createBrowserWidgets();
 
   addPageStyles();
+  preventHiddenOverflowScroll();
   suppressClicksAfterHolds();
   if (url.searchParams.has('fontScale'))
     simulateFontScale(Number(url.searchParams.get('fontScale')));

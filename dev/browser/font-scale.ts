@@ -2,22 +2,25 @@ import { Dimensions } from 'react-native';
 
 interface Fiber {
   return: Fiber | null;
+  /** A tag name for a DOM element. */
+  type: unknown;
   memoizedProps: { maxFontSizeMultiplier?: number } | null;
 }
 
 const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span, input, textarea';
-/** The React components between a text's DOM element and the app's `Text` element. */
-const MAX_FIBER_DEPTH = 4;
 
-/** react-native-web drops `maxFontSizeMultiplier`, so read it from React's tree. */
+/** react-native-web drops `maxFontSizeMultiplier`, so read it from the components above `element`. */
 function getMaxFontScale(element: HTMLElement): number {
-  let fiber = Object.entries(element).find(([key]) =>
+  const elementFiber = Object.entries(element).find(([key]) =>
     key.startsWith('__reactFiber'),
-  )?.[1] as Fiber | null;
-  for (let depth = 0; fiber && depth < MAX_FIBER_DEPTH; depth += 1) {
+  )?.[1] as Fiber | undefined;
+  for (
+    let fiber = elementFiber?.return;
+    fiber && typeof fiber.type !== 'string';
+    fiber = fiber.return
+  ) {
     const maxFontScale = fiber.memoizedProps?.maxFontSizeMultiplier;
     if (maxFontScale) return maxFontScale;
-    fiber = fiber.return;
   }
   return 1;
 }

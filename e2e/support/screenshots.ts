@@ -1,12 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { expect } from '@playwright/test';
+
 import { test } from './app';
+import { findControlViolations } from './audit-controls';
 
 const ANIMATION_DURATION_MS = 700;
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 /**
- * Writes `screenshots/<size>/<name>-<light|dark>.png` of the state that `prepareState` reaches.
+ * Writes `screenshots/<size>/<name>-<light|dark>.png` of the state that `prepareState` reaches,
+ * and checks the name and size of its controls.
  */
 export function captureState(name, prepareState) {
   test(name, async ({ page }, { project }) => {
@@ -19,6 +23,7 @@ export function captureState(name, prepareState) {
       await sleep(250);
       await page.screenshot({ path: `screenshots/${project.name}/${name}-${colorScheme}.png` });
     }
+    expect(await page.evaluate(findControlViolations)).toEqual([]);
   });
 }
 

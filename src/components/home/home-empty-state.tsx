@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LAYOUT } from '@/constants/layout';
 import { useAddTracker } from '@/hooks/use-add-tracker';
@@ -12,13 +12,17 @@ import { UnreadableDataBanner } from '../launch/unreadable-data-banner';
 import { CardStackIllustration } from './card-stack-illustration';
 import { FLOATING_BUTTON_CLEARANCE } from './floating-add-button';
 
+/** On a shorter screen, the illustration would push the buttons out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 660;
+
 export function HomeEmptyState(): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
   const navigation = useAppNavigation();
   const { openTemplates, openNewTrackerForm } = useAddTracker();
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <UnreadableDataBanner />
-      <CardStackIllustration />
+      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <CardStackIllustration />}
       <View style={styles.text}>
         <AppText role="heading" variant="title" isCentered>
           No trackers yet

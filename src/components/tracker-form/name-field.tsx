@@ -20,7 +20,7 @@ export function NameField(): ReactNode {
       <TextField
         ref={ref}
         label="Name"
-        placeholder="What do you do once in a while?"
+        placeholder="Chore name"
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="done"
         value={value}
