@@ -125,6 +125,16 @@ describe('the form', () => {
     expect(reminders.pending).toEqual([]);
   });
 
+  test('compares a new time with the current time, not the time at which it opened', async () => {
+    await openForm(buildFerns(buildAfterDays(5, '18:00')));
+    await advanceTime(120_000);
+
+    await pressButton(/^Reminder time/);
+    await pickDateTime('time', '2027-01-11T09:42');
+
+    expect(screen.getByText(/That time has passed/)).toBeOnTheScreen();
+  });
+
   test('says that a passed reminder follows the next entry', async () => {
     await openForm(buildFerns(buildAfterDays(3)));
 

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getTrackerDraft } from '@/lib/drafts';
 
