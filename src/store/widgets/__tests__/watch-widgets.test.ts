@@ -146,7 +146,8 @@ test('a failed write is retried on foreground', async () => {
 
 test('unreadable data leaves the widgets as they are', async () => {
   const services = await prepareServices({ trackers: [FERNS] });
-  for (const key of await services.storage.getAllKeys()) await services.storage.setItem(key, '{');
+  const keys = await services.storage.getAllKeys();
+  await services.storage.multiSet(keys.map((key) => [key, '{']));
 
   const { widgets } = await startSyncedStore({ services });
 
