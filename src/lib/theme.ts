@@ -37,7 +37,7 @@ function getSelectionFill(
 ): string {
   return colorScheme === 'dark'
     ? setAlpha(buttonFill, 0.2)
-    : compositeColors(light.surface, setAlpha(buttonFill, 0.16));
+    : compositeColors(light.surface, setAlpha(buttonFill, 0.2));
 }
 
 export function createTheme(themeId: ThemeId, colorScheme: ColorScheme): Theme {

@@ -19,7 +19,7 @@ export interface TrackerPalette {
   tile: string;
   /** Notches, ring segments and grid cells: at least `MIN_FILL_CONTRASTS` against a card. */
   fill: string;
-  /** Icons, dots and chart bars: at least 3:1 against the screen, a sheet, a card or a tile. */
+  /** Icons, dots and chart bars: at least 3:1 against a screen, card, tile or selection fill. */
   icon: string;
   /** At least 4.5:1 against the screen, a sheet or a card. */
   text: string;
@@ -57,7 +57,7 @@ function createTrackerPalette(color: string, theme: Theme): TrackerPalette {
   const backgrounds = [...screens, ...addLayer(cards, tint)];
   const icon = ensureContrast(
     theme.colorScheme === 'dark' ? fill : scaleBrightness(fill, LIGHT_ICON_BRIGHTNESS),
-    addLayer(backgrounds, tile),
+    [...addLayer(backgrounds, tile), ...addLayer(cards, theme.selectionFill)],
     MIN_ICON_CONTRAST,
   );
   // A badge is a second card layer.

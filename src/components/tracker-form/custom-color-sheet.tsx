@@ -68,18 +68,7 @@ export function CustomColorSheet({
   return (
     <Sheet title="Custom color" onClose={onClose}>
       <ColorPreview color={color} />
-      <ColorPicker
-        boundedThumb
-        value={color}
-        thumbSize={32}
-        sliderThickness={LAYOUT.touchTarget}
-        colorAnnouncementFormat="hex"
-        onCompleteJS={({ hex }) => changeHexText(hex.toUpperCase())}
-        style={styles.picker}
-      >
-        <Panel1 accessibilityLabel="Saturation and brightness" style={styles.panel} />
-        <HueSlider accessibilityLabel="Hue" style={styles.slider} />
-      </ColorPicker>
+      {/* Above the picker, so that the keyboard leaves it and the preview visible. */}
       <SectionLabel label="Hex code" />
       <TextField
         label="Hex code"
@@ -95,6 +84,18 @@ export function CustomColorSheet({
         }
         style={styles.input}
       />
+      <ColorPicker
+        boundedThumb
+        value={color}
+        thumbSize={32}
+        sliderThickness={LAYOUT.touchTarget}
+        colorAnnouncementFormat="hex"
+        onCompleteJS={({ hex }) => changeHexText(hex.toUpperCase())}
+        style={styles.picker}
+      >
+        <Panel1 accessibilityLabel="Saturation and brightness" style={styles.panel} />
+        <HueSlider accessibilityLabel="Hue" style={styles.slider} />
+      </ColorPicker>
       <Button label="Use this color" onPress={submitColor} style={styles.button} />
     </Sheet>
   );

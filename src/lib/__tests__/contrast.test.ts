@@ -88,6 +88,16 @@ describe.each(THEME_IDS.flatMap((id) => ['light', 'dark'].map((scheme) => [id, s
       });
     });
 
+    test('the dot of any color has 3:1 on a selected day', () => {
+      const selectedDays = addLayer(cards, theme.selectionFill);
+
+      checkEveryColor((color) => {
+        const { icon } = getTrackerPalette(color, theme);
+
+        expect(getMinContrast(icon, selectedDays)).toBeGreaterThanOrEqual(3);
+      });
+    });
+
     test('the text of any color has 4.5:1 on a screen, a tinted card and a badge', () => {
       checkEveryColor((color) => {
         const { text, tint } = getTrackerPalette(color, theme);
