@@ -2,12 +2,18 @@ export const ANIMATION_IDS = ['ripple', 'sweep', 'sparkle', 'leaves', 'bubbles']
 
 export type AnimationId = (typeof ANIMATION_IDS)[number];
 
-export const ANIMATIONS: Record<AnimationId, { label: string; isPremium: boolean }> = {
-  ripple: { label: 'Ripple', isPremium: false },
-  sweep: { label: 'Sweep', isPremium: false },
-  sparkle: { label: 'Sparkle', isPremium: true },
-  leaves: { label: 'Leaves', isPremium: true },
-  bubbles: { label: 'Bubbles', isPremium: true },
+interface AnimationDefinition {
+  label: string;
+  description: string;
+  isPremium: boolean;
+}
+
+export const ANIMATIONS: Record<AnimationId, AnimationDefinition> = {
+  ripple: { label: 'Ripple', description: 'Rings spread from the center', isPremium: false },
+  sweep: { label: 'Sweep', description: 'One clean stroke across', isPremium: false },
+  sparkle: { label: 'Sparkle', description: 'Stars glint and fade', isPremium: true },
+  leaves: { label: 'Leaves', description: 'Leaves drift by on a breeze', isPremium: true },
+  bubbles: { label: 'Bubbles', description: 'Soap bubbles rise and pop', isPremium: true },
 };
 
 /** Press duration that logs an entry. */

@@ -1,0 +1,14 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+/** Follows the phone's Reduce Motion setting. Reanimated's hook has only its value at launch. */
+export function useReduceMotion(): boolean {
+  const [isEnabled, setIsEnabled] = useState(useReducedMotion());
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsEnabled);
+    return () => subscription.remove();
+  }, []);
+  return isEnabled;
+}
