@@ -33,6 +33,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts' },
     createScreenshotProject('size-390', 390, 844),
     createScreenshotProject('size-320', 320, 640),
     createScreenshotProject('size-430', 430, 932),

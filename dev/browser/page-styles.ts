@@ -4,6 +4,12 @@ const PAGE_STYLES = `
   :where([style*='touch-action: none']) { touch-action: pan-x pan-y !important; }
   :has(> [data-testid='month-grid']) { touch-action: pan-y !important; }
   :has(> [data-testid='drag-handle'], > [data-testid='sheet-handle']) { touch-action: none !important; }
+  [role='slider'] { touch-action: none !important; }
+  /* react-native-web ignores thumbColor while a switch is on, and draws a smaller switch. */
+  :has(> input[role='switch']) { width: 51px !important; height: 31px !important; }
+  :has(> input[role='switch']) > :first-child { height: 100% !important; border-radius: 16px !important; }
+  :has(> input[role='switch']) > :nth-child(2) { width: 27px !important; height: 27px !important; margin: 2px !important; background: #fff !important; }
+  :has(> input[role='switch']:checked) > :nth-child(2) { margin-left: -29px !important; }
   * { scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
   :focus { outline: none; }
 `;

@@ -16,6 +16,9 @@ export interface TimeOfDay {
 /** 1970-01-01 was a Thursday. */
 const EPOCH_WEEKDAY = 4;
 
+/** 2001-01-10: no time zone has a daylight saving transition on it, so every time exists on it. */
+export const TRANSITION_FREE_DAY: DayNumber = 11_332;
+
 /** Returns the timestamp whose UTC fields equal the local fields of `timestamp`. */
 export function getWallClockTime(timestamp: Timestamp): number {
   return timestamp - new Date(timestamp).getTimezoneOffset() * millisecondsInMinute;

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { FloatingAddButton } from '@/components/home/floating-add-button';
 import { HomeEmptyState } from '@/components/home/home-empty-state';
 import { TrackerBrowser } from '@/components/home/tracker-browser';
 import { TabScreen } from '@/components/layout/tab-screen';
@@ -12,7 +11,6 @@ export function HomeScreen(): ReactNode {
   return (
     <TabScreen>
       <HomeEmptyState />
-      <FloatingAddButton />
     </TabScreen>
   );
 }

@@ -6,6 +6,7 @@ import {
   getDayNumber,
   getTimeOfDay,
   getTimestamp,
+  TRANSITION_FREE_DAY,
   type DayNumber,
   type TimeOfDay,
 } from '@/lib/days';
@@ -13,8 +14,6 @@ import type { DatePickerProps } from '@/services/date-picker';
 
 const NOON: TimeOfDay = { hours: 12, minutes: 0 };
 const END_OF_DAY: TimeOfDay = { hours: 23, minutes: 59 };
-/** 2001-01-10: no time zone has a daylight saving transition on it, so every time exists. */
-const TIME_PICKER_DAY: DayNumber = 11_332;
 
 function ThemedPicker(props: Omit<DatePickerProps, 'colorScheme' | 'accentColor'>): ReactNode {
   const { DatePicker } = useServices();
@@ -53,7 +52,7 @@ export function TimePicker({ value, onChange, onClose }: PickerProps<TimeOfDay>)
   return (
     <ThemedPicker
       mode="time"
-      value={new Date(getTimestamp(TIME_PICKER_DAY, value))}
+      value={new Date(getTimestamp(TRANSITION_FREE_DAY, value))}
       onChange={(date) => onChange(getTimeOfDay(date.getTime()))}
       onClose={onClose}
     />

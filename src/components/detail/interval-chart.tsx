@@ -100,10 +100,10 @@ export function IntervalChart({ entries, median, color }: IntervalChartProps): R
             </Svg>
           </View>
           <View style={styles.captions}>
-            <AppText variant="micro" tone="textMuted">
+            <AppText variant="micro" tone="textMuted" maxFontSizeMultiplier={1.3}>
               {formatDay(bars[0]!.startDay)}
             </AppText>
-            <AppText variant="micro" tone="textMuted">
+            <AppText variant="micro" tone="textMuted" maxFontSizeMultiplier={1.3}>
               {formatDay(bars.at(-1)!.endDay)}
             </AppText>
           </View>

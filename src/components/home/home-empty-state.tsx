@@ -10,35 +10,39 @@ import { Button } from '../base/button';
 import { TextButton } from '../base/text-button';
 import { UnreadableDataBanner } from '../launch/unreadable-data-banner';
 import { CardStackIllustration } from './card-stack-illustration';
-import { FLOATING_BUTTON_CLEARANCE } from './floating-add-button';
+import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from './floating-add-button';
 
-/** On a shorter screen, the illustration would push the buttons out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 660;
+/** On a shorter screen, the illustration and the floating button would hide the other buttons. */
+const MIN_SPACIOUS_HEIGHT = 660;
 
 export function HomeEmptyState(): ReactNode {
   const { height, fontScale } = useWindowDimensions();
+  const isSpacious = height / fontScale >= MIN_SPACIOUS_HEIGHT;
   const navigation = useAppNavigation();
   const { openTemplates, openNewTrackerForm } = useAddTracker();
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <UnreadableDataBanner />
-      {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <CardStackIllustration />}
-      <View style={styles.text}>
-        <AppText role="heading" variant="title" isCentered>
-          No trackers yet
-        </AppText>
-        <AppText variant="bodyLarge" tone="textSecondary" isCentered>
-          Keep track of the things you do once in a while. No streaks, no pressure.
-        </AppText>
-      </View>
-      <Button label="Use a template" onPress={openTemplates} />
-      <Button kind="secondary" label="Create your own" onPress={() => openNewTrackerForm()} />
-      <TextButton
-        label="Import from a file"
-        onPress={() => navigation.navigate('Import')}
-        style={styles.importButton}
-      />
-    </ScrollView>
+    <>
+      <ScrollView contentContainerStyle={styles.content}>
+        <UnreadableDataBanner />
+        {isSpacious && <CardStackIllustration />}
+        <View style={styles.text}>
+          <AppText role="heading" variant="title" isCentered>
+            No trackers yet
+          </AppText>
+          <AppText variant="bodyLarge" tone="textSecondary" isCentered>
+            Keep track of the things you do once in a while. No streaks, no pressure.
+          </AppText>
+        </View>
+        <Button label="Use a template" onPress={openTemplates} />
+        <Button kind="secondary" label="Create your own" onPress={() => openNewTrackerForm()} />
+        <TextButton
+          label="Import from a file"
+          onPress={() => navigation.navigate('Import')}
+          style={styles.importButton}
+        />
+      </ScrollView>
+      {isSpacious && <FloatingAddButton />}
+    </>
   );
 }
 

@@ -72,7 +72,7 @@ export function TrackerCardFace({
       <View style={styles.header}>
         <IconTile icon={tracker.icon} color={tracker.color} />
         <View style={styles.titles}>
-          <AppText variant="name" numberOfLines={isLargeText ? 4 : 2}>
+          <AppText variant="name" numberOfLines={isLargeText ? undefined : 3}>
             {tracker.name}
           </AppText>
           <View style={styles.dateRow}>

@@ -1,15 +1,12 @@
 import type { DateFormats } from '../date-formats';
-import { getDayNumber, getTimestamp, parseIsoDate, type TimeOfDay } from '../days';
+import { getDayNumber, getTimestamp, TRANSITION_FREE_DAY, type TimeOfDay } from '../days';
 import type { History } from '../history/history';
 import type { Timestamp } from '../model';
 import { getReminderTimes, type ScheduleFields } from './schedule';
 
-/** No time zone has a daylight saving transition on this day, so every time exists on it. */
-const REFERENCE_DAY = parseIsoDate('2001-01-10');
-
 /** `9:00 AM` */
 export function formatTimeOfDay(time: TimeOfDay, formats: DateFormats): string {
-  return formats.formatTime(getTimestamp(REFERENCE_DAY, time));
+  return formats.formatTime(getTimestamp(TRANSITION_FREE_DAY, time));
 }
 
 /** States when a reminder that is turned on fires next, or why it does not. */
