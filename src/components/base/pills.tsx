@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 13,
+    marginVertical: 3,
     paddingVertical: 3,
     borderRadius: 999,
     borderWidth: 1,
