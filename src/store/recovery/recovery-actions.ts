@@ -1,7 +1,104 @@
+import type { ImportDataset } from '@/lib/import/dataset';
+import { planImport } from '@/lib/import/plan-import';
+
 import type { StoreContext } from '../context';
+import { parseKey } from '../persistence/keys';
+import type { Repository } from '../persistence/repository';
+import { createFailure, SUCCESS, type Result } from '../result';
+import { commitTrackers } from '../tracker-actions';
+import { commitPlan } from '../transfer/commit-plan';
+import { createCheckpoint, runJobInSlices } from '../transfer/time-slices';
+import {
+  getCopyFileName,
+  listCopies,
+  readCopyContent,
+  setCopyStatus,
+  type RecoveryCopy,
+} from './recovery-copies';
 
-export type RecoveryActions = object;
+export type RecoveryResult = Result<void, 'unreadableCopy' | 'writeFailed'>;
 
-export function createRecoveryActions(_context: StoreContext): RecoveryActions {
-  return {};
+/** Each action closes the restore offer if it succeeds. */
+export interface RecoveryActions {
+  /** Merges `copy` into the stored data, whatever the free limit. */
+  restoreRecoveryCopy(copy: RecoveryCopy): Promise<RecoveryResult>;
+  /** Protects `copy` from later writes, and lists it in Settings. */
+  keepRecoveryCopy(copy: RecoveryCopy): Promise<RecoveryResult>;
+  discardRecoveryCopy(copy: RecoveryCopy): Promise<RecoveryResult>;
+}
+
+export function createRecoveryActions(context: StoreContext): RecoveryActions {
+  const { services, store, runAction } = context;
+  const { clock, files, generateId } = services;
+  const directory = files.recoveryDirectory;
+
+  async function closeOffer(): Promise<RecoveryResult> {
+    const keptCopies = await listCopies(directory, 'kept');
+    store.setState({ isRestoreOfferOpen: false, restoreOffer: null, keptCopies });
+    return SUCCESS;
+  }
+
+  /** Replaces placeholder records, and stops reporting the keys of the restored trackers. */
+  async function repairTrackers(repository: Repository, dataset: ImportDataset): Promise<void> {
+    const state = store.getState();
+    const fieldsById = new Map(dataset.trackers.map(({ fields }) => [fields.id, fields]));
+    const repairedTrackers = state.placeholderTrackerIds.flatMap((id) => {
+      const [placeholder, fields] = [state.trackers.get(id), fieldsById.get(id)];
+      return placeholder && fields ? { ...placeholder, ...fields } : [];
+    });
+    await commitTrackers(context, repository, repairedTrackers);
+
+    const isRestoredKey = (key: string): boolean => fieldsById.has(parseKey(key)?.id ?? '');
+    const restoredKeys = state.unreadableKeys.filter(isRestoredKey);
+    const unreadableKeys = state.unreadableKeys.filter((key) => !isRestoredKey(key));
+    const settings = {
+      ...state.settings,
+      ignoredKeys: [...state.settings.ignoredKeys, ...restoredKeys],
+    };
+    if (restoredKeys.length > 0) await repository.saveSettings(settings);
+    store.setState({
+      settings,
+      unreadableKeys,
+      placeholderTrackerIds: state.placeholderTrackerIds.filter((id) => !fieldsById.has(id)),
+    });
+  }
+
+  return {
+    restoreRecoveryCopy: (copy) =>
+      runAction(async (repository, state): Promise<RecoveryResult> => {
+        const checkpoint = createCheckpoint(clock);
+        const dataset = await directory
+          .readFile(getCopyFileName(copy))
+          .then((content) => runJobInSlices(readCopyContent(content), checkpoint))
+          .catch(() => null);
+        if (!dataset) return createFailure('unreadableCopy');
+
+        // An interrupted restore leaves storage that looks intact, so the copy is kept meanwhile.
+        const keptCopy = await setCopyStatus(directory, copy, 'kept');
+        if (state.restoreOffer)
+          store.setState({ restoreOffer: { ...state.restoreOffer, copy: keptCopy } });
+        const planJob = planImport(dataset, state, clock.now(), generateId);
+        await commitPlan(
+          context,
+          repository,
+          await runJobInSlices(planJob, checkpoint),
+          checkpoint,
+        );
+        await repairTrackers(repository, dataset);
+        await setCopyStatus(directory, keptCopy, 'latest');
+        return closeOffer();
+      }),
+
+    keepRecoveryCopy: (copy) =>
+      runAction(async () => {
+        await setCopyStatus(directory, copy, 'kept');
+        return closeOffer();
+      }),
+
+    discardRecoveryCopy: (copy) =>
+      runAction(async () => {
+        await directory.deleteFile(getCopyFileName(copy));
+        return closeOffer();
+      }),
+  };
 }

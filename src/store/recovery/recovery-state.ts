@@ -1,5 +1,23 @@
-export interface RecoveryState {
-  isRestoreOfferOpen: boolean;
+import type { Tracker } from '@/lib/model';
+
+import type { RecoveryCopy } from './recovery-copies';
+
+export interface RestoreOffer {
+  copy: RecoveryCopy;
+  /** The trackers that a restore would create or complete, with the entries it would add. */
+  trackers: { tracker: Tracker; entryCount: number }[];
 }
 
-export const INITIAL_RECOVERY_STATE: RecoveryState = { isRestoreOfferOpen: false };
+export interface RecoveryState {
+  /** True exactly while `restoreOffer` is set. */
+  isRestoreOfferOpen: boolean;
+  restoreOffer: RestoreOffer | null;
+  /** The copies that Settings offers, newest first. */
+  keptCopies: readonly RecoveryCopy[];
+}
+
+export const INITIAL_RECOVERY_STATE: RecoveryState = {
+  isRestoreOfferOpen: false,
+  restoreOffer: null,
+  keptCopies: [],
+};
