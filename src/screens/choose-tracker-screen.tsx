@@ -14,7 +14,7 @@ export function ChooseTrackerScreen({
   const today = useToday();
   const formats = useDateFormats();
   return (
-    <Screen title={`Add entry on ${formats.formatMonthDay(day, today)}`} dismissKind="close">
+    <Screen title={`Add to ${formats.formatMonthDay(day, today)}`} dismissKind="close">
       <TrackerChooser
         onChoose={(trackerId) => navigation.replace('EditEntry', { trackerId, day })}
       />

@@ -11,8 +11,10 @@ const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface ColumnChartProps {
   columns: readonly { label: string; value: number }[];
-  /** The column that is drawn in full color, below its value. */
+  /** The column that is drawn in full color. */
   highlightedIndex: number | null;
+  /** Otherwise only the highlighted column shows its value. */
+  areAllValuesShown?: boolean;
   color: string;
   plotHeight: number;
   /** What a screen reader says in place of the chart. */
@@ -23,6 +25,7 @@ interface ColumnChartProps {
 export function ColumnChart({
   columns,
   highlightedIndex,
+  areAllValuesShown = false,
   color,
   plotHeight,
   textAlternative,
@@ -34,6 +37,7 @@ export function ColumnChart({
     <View accessible role="img" aria-label={textAlternative} style={styles.chart}>
       {columns.map(({ label, value }, index) => {
         const isHighlighted = index === highlightedIndex;
+        const tone = isHighlighted ? 'text' : 'textMuted';
         return (
           <Pressable
             key={index}
@@ -45,9 +49,10 @@ export function ColumnChart({
             style={styles.column}
           >
             <View style={[styles.plot, { height: plotHeight }]}>
-              {isHighlighted && (
+              {(isHighlighted || (areAllValuesShown && value > 0)) && (
                 <AppText
                   variant="micro"
+                  tone={tone}
                   isCentered
                   maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                   style={styles.value}
@@ -67,7 +72,7 @@ export function ColumnChart({
             </View>
             <AppText
               variant="micro"
-              tone={isHighlighted ? 'text' : 'textMuted'}
+              tone={tone}
               isCentered
               maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
             >

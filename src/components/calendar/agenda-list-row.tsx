@@ -38,6 +38,7 @@ export function AgendaListRow({ row, today }: { row: AgendaCardRow; today: DayNu
       caption={
         kind === 'estimate' ? formatDueSource(row.due) : formatDueStatus(row.due, today, formats)
       }
+      isCaptionBelow={kind === 'upcoming'}
       captionTone={row.due.needsAttention ? 'attention' : 'textMuted'}
       onPress={() => navigation.navigate('TrackerDetail', { trackerId: tracker.id })}
     />

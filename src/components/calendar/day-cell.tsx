@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   },
   date: { fontFamily: FONTS.medium },
   dots: { height: 15, flexDirection: 'row', alignItems: 'center', gap: 2 },
-  overflow: { fontSize: 10, letterSpacing: -0.6 },
+  overflow: { fontSize: 10 },
 });

@@ -31,7 +31,9 @@ interface MonthCardProps {
   /** The month of `selectedDay`. */
   month: MonthNumber;
   selectedDay: DayNumber;
-  onSelect(day: DayNumber): void;
+  onDayPress(day: DayNumber): void;
+  /** `initialDay` is today in the current month, and the first day of any other. */
+  onMonthChange(initialDay: DayNumber): void;
 }
 
 function LegendItem({ label, isEstimated }: { label: string; isEstimated: boolean }): ReactNode {
@@ -45,7 +47,13 @@ function LegendItem({ label, isEstimated }: { label: string; isEstimated: boolea
   );
 }
 
-export function MonthCard({ data, month, selectedDay, onSelect }: MonthCardProps): ReactNode {
+export function MonthCard({
+  data,
+  month,
+  selectedDay,
+  onDayPress,
+  onMonthChange,
+}: MonthCardProps): ReactNode {
   const formats = useDateFormats();
   const { width } = useWindowDimensions();
   const { today } = data;
@@ -56,7 +64,7 @@ export function MonthCard({ data, month, selectedDay, onSelect }: MonthCardProps
 
   function showMonth(nextMonth: MonthNumber): void {
     const startDay = getMonthStartDay(nextMonth);
-    onSelect(nextMonth === getMonthNumber(today) ? today : startDay);
+    onMonthChange(nextMonth === getMonthNumber(today) ? today : startDay);
     AccessibilityInfo.announceForAccessibility(formats.formatMonthYear(startDay));
   }
 
@@ -100,7 +108,7 @@ export function MonthCard({ data, month, selectedDay, onSelect }: MonthCardProps
           summaries={getDaySummaries(month, data)}
           today={today}
           selectedDay={selectedDay}
-          onSelect={onSelect}
+          onSelect={onDayPress}
         />
       </MonthPager>
       <View aria-hidden style={styles.legend}>

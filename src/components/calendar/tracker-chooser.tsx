@@ -50,6 +50,7 @@ export function TrackerChooser({ onChoose }: { onChoose(trackerId: string): void
             testID="tracker-choice"
             tracker={tracker}
             caption={formatCaption(tracker.id)}
+            isCaptionBelow
             isFirst={index === 0}
             isLast={index === matches.length - 1}
             onPress={() => onChoose(tracker.id)}

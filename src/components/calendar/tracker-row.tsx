@@ -13,6 +13,8 @@ interface TrackerRowProps {
   tracker: Tracker;
   caption: string;
   captionTone?: ForegroundToken;
+  /** Otherwise the caption is beside the name if both fit. */
+  isCaptionBelow?: boolean;
   note?: string | null;
   isFirst: boolean;
   isLast: boolean;
@@ -25,6 +27,7 @@ export function TrackerRow({
   tracker,
   caption,
   captionTone = 'textMuted',
+  isCaptionBelow = false,
   note = null,
   isFirst,
   isLast,
@@ -39,7 +42,7 @@ export function TrackerRow({
       >
         <IconTile icon={tracker.icon} color={tracker.color} size={34} />
         <View style={styles.text}>
-          <View style={styles.summary}>
+          <View style={!isCaptionBelow && styles.summary}>
             <AppText variant="label" style={styles.shrink}>
               {tracker.name}
             </AppText>

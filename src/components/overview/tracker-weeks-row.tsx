@@ -40,7 +40,7 @@ export function TrackerWeeksRow({ tracker, weekBoundaries }: TrackerWeeksRowProp
     >
       <View style={styles.summary}>
         <TrackerIcon icon={tracker.icon} color={palette.icon} size={20} />
-        <AppText variant="label" numberOfLines={isLargeText ? undefined : 2} style={styles.name}>
+        <AppText variant="label" style={styles.name}>
           {tracker.name}
         </AppText>
         {!isLargeText && caption}

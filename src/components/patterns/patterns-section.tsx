@@ -28,8 +28,8 @@ const DAY_PART_ICONS: Record<DayPart, IconName> = {
   night: 'moon',
 };
 const TREND_ICONS: Record<Trend['direction'], IconName> = {
-  shorter: 'minimize-2',
-  longer: 'maximize-2',
+  shorter: 'trending-down',
+  longer: 'trending-up',
   same: 'arrow-right',
 };
 

@@ -29,6 +29,7 @@ export function WeekdayChart({
         value: weekdayCounts[weekday]!,
       }))}
       highlightedIndex={usualWeekday === null ? null : weekdays.indexOf(usualWeekday)}
+      areAllValuesShown
       color={color}
       plotHeight={PLOT_HEIGHT}
       textAlternative={`Days logged by weekday: ${descriptions.join(', ')}.`}

@@ -4,8 +4,6 @@ import type { Tracker } from '../model';
 import type { CalendarData } from './calendar-data';
 import { getMonthStartDay, type MonthNumber } from './periods';
 
-const MAX_DOT_COUNT = 3;
-
 export interface DaySummary {
   entryCount: number;
   loggedTrackers: Tracker[];
@@ -50,10 +48,16 @@ export function getDaySummaries(
   return summaries;
 }
 
-/** One dot per tracker, logged ones first. On a crowded day a count replaces the last dot. */
+/** A cell is three dots wide, and each digit of the overflow count takes the width of one. */
+function getDotCount(trackerCount: number): number {
+  if (trackerCount <= 3) return trackerCount;
+  return trackerCount - 2 < 10 ? 2 : 1;
+}
+
+/** One dot per tracker, logged ones first. On a crowded day a count replaces the last dots. */
 export function getDayDots({ loggedTrackers, estimatedTrackers }: DaySummary): DayDots {
   const trackers = [...loggedTrackers, ...estimatedTrackers];
-  const dotCount = trackers.length > MAX_DOT_COUNT ? MAX_DOT_COUNT - 1 : trackers.length;
+  const dotCount = getDotCount(trackers.length);
   return {
     dots: trackers
       .slice(0, dotCount)

@@ -93,9 +93,9 @@ export function formatDayPart(dayPart: DayPart): string {
   return dayPart === 'night' ? 'Usually at night' : `Usually in the ${dayPart}`;
 }
 
-/** `About the same pace as before`, `Less often lately: gaps went from 7 to 12 days` */
+/** `About the same pace as before`, `Recent gaps grew from 7 to 12 days` */
 export function formatTrend({ direction, previousMedian, recentMedian }: Trend): string {
   if (direction === 'same') return 'About the same pace as before';
-  const frequency = direction === 'shorter' ? 'More often' : 'Less often';
-  return `${frequency} lately: gaps went from ${formatNumber(previousMedian)} to ${formatDayCount(recentMedian)}`;
+  const verb = direction === 'shorter' ? 'shrank' : 'grew';
+  return `Recent gaps ${verb} from ${formatNumber(previousMedian)} to ${formatDayCount(recentMedian)}`;
 }

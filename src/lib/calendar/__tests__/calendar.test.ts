@@ -115,10 +115,14 @@ describe('day dots', () => {
     });
   });
 
-  test('4 trackers get 2 dots and a count of the rest', () => {
-    expect(getDots(['a', 'b', 'c'], ['d'])).toMatchObject({
-      dots: [{ tracker: 'a' }, { tracker: 'b' }],
-      overflowCount: 2,
+  test.each([
+    [4, 2, 2],
+    [11, 2, 9],
+    [12, 1, 11],
+  ])('%i trackers get %i dots and a count of %i', (trackerCount, dotCount, overflowCount) => {
+    expect(getDots(Array(trackerCount).fill('a'), [])).toEqual({
+      dots: Array(dotCount).fill({ tracker: 'a', isEstimated: false }),
+      overflowCount,
     });
   });
 });

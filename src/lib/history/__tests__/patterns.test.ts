@@ -116,11 +116,11 @@ describe('trend', () => {
   });
 
   test.each([
-    [10, 12, 'Less often lately: gaps went from 10 to 12 days'],
-    [10, 8, 'More often lately: gaps went from 10 to 8 days'],
-    [15, 18, 'Less often lately: gaps went from 15 to 18 days'],
-    [3, 1, 'More often lately: gaps went from 3 to 1 day'],
-    [0, 2, 'Less often lately: gaps went from 0 to 2 days'],
+    [10, 12, 'Recent gaps grew from 10 to 12 days'],
+    [10, 8, 'Recent gaps shrank from 10 to 8 days'],
+    [15, 18, 'Recent gaps grew from 15 to 18 days'],
+    [3, 1, 'Recent gaps shrank from 3 to 1 day'],
+    [0, 2, 'Recent gaps grew from 0 to 2 days'],
     [30, 35, 'About the same pace as before'],
     [30, 25, 'About the same pace as before'],
     [2, 3, 'About the same pace as before'],
