@@ -16,7 +16,7 @@ interface Purchase {
   productId: string;
   isPending: boolean;
   isFamilyShared: boolean;
-  expiresAt?: Timestamp | null;
+  expiresAt?: Timestamp;
 }
 
 /**
@@ -28,10 +28,10 @@ export function deriveEntitlement(purchases: readonly Purchase[]): Entitlement {
     purchases
       .filter((purchase) => purchase.productId === STORE_PRODUCT_IDS[productId])
       .filter((purchase) => !purchase.isPending)
-      .map(({ isFamilyShared, expiresAt = null }): Entitlement => ({
+      .map(({ isFamilyShared, expiresAt }): Entitlement => ({
         isPremium: true,
         source: isFamilyShared ? 'family' : productId,
-        expiresAt: expiresAt === null ? null : Math.round(expiresAt),
+        expiresAt: expiresAt === undefined ? null : Math.round(expiresAt),
       })),
   );
   return (

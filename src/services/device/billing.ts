@@ -32,12 +32,12 @@ export function createDeviceBilling(): Billing {
   const nativeModule = requireBillingModule();
 
   /**
-   * Google Play refunds a purchase that is not acknowledged within three days. A failure leaves the
-   * purchase unfinished, so the next query tries again.
+   * Google Play refunds a purchase that is not acknowledged within three days. After a failure, the
+   * next query tries again.
    */
-  function finishPurchases(purchases: readonly StorePurchase[]): void {
-    for (const { id, isPending, isFinished } of purchases) {
-      if (!isPending && !isFinished) nativeModule.finishPurchase(id).catch(() => undefined);
+  function acknowledgePurchases(purchases: readonly StorePurchase[]): void {
+    for (const { id, isPending, isAcknowledged } of purchases) {
+      if (!isPending && !isAcknowledged) nativeModule.acknowledgePurchase?.(id).catch(() => undefined);
     }
   }
 
@@ -56,8 +56,17 @@ export function createDeviceBilling(): Billing {
 
   async function getEntitlement(): Promise<Entitlement> {
     const purchases = await queryStore(nativeModule.getPurchases());
-    finishPurchases(purchases);
+    acknowledgePurchases(purchases);
     return deriveEntitlement(purchases);
+  }
+
+  async function showPurchaseSheet(productId: ProductId): Promise<StorePurchase[]> {
+    return nativeModule.purchase(STORE_PRODUCT_IDS[productId]).catch(async (error: NativeError) => {
+      if (error.code !== 'ITEM_ALREADY_OWNED') return throwBillingError(error);
+      // A paused subscription is owned, but is not among the current purchases.
+      const purchases = await queryStore(nativeModule.getPurchases());
+      return purchases.length > 0 ? purchases : throwBillingError(error);
+    });
   }
 
   return {
@@ -67,20 +76,14 @@ export function createDeviceBilling(): Billing {
     async purchase(productId) {
       // Google Play's product details go stale, and the sheet itself can have no timeout.
       await getProducts([productId]);
-      const purchases = await nativeModule
-        .purchase(STORE_PRODUCT_IDS[productId])
-        .catch((error: NativeError) =>
-          error.code === 'ITEM_ALREADY_OWNED'
-            ? queryStore(nativeModule.getPurchases())
-            : throwBillingError(error),
-        );
-      finishPurchases(purchases);
+      const purchases = await showPurchaseSheet(productId);
+      acknowledgePurchases(purchases);
       const entitlement = deriveEntitlement(purchases);
       return entitlement.isPremium ? entitlement : 'pending';
     },
 
     async restore() {
-      await nativeModule.syncPurchases().catch(throwBillingError);
+      await nativeModule.syncPurchases?.().catch(throwBillingError);
       return getEntitlement();
     },
 
