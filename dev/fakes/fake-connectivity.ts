@@ -20,6 +20,7 @@ export class FakeConnectivity implements Connectivity {
 
   onChange(listener: (isOffline: boolean) => void): Unsubscribe {
     this.#listeners.add(listener);
+    listener(this.#isOffline);
     return () => this.#listeners.delete(listener);
   }
 }

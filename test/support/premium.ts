@@ -1,5 +1,7 @@
 import { openRepository } from '@/store/persistence/repository';
 
+import { buildDatasetTracker } from './builders';
+
 /** Gives the user Premium from `source`, in the store and in the cache, before the app starts. */
 export async function grantPremium(services, source = 'lifetime') {
   services.billing.setEntitlementSource(source);
@@ -8,4 +10,11 @@ export async function grantPremium(services, source = 'lifetime') {
     ...services.billing.entitlement,
     checkedAt: services.clock.now(),
   });
+}
+
+/** Returns `trackerCount` active dataset trackers: "Tracker 1" with id `tracker-1`, and so on. */
+export function buildActiveTrackers(trackerCount) {
+  return Array.from({ length: trackerCount }, (_, index) =>
+    buildDatasetTracker(`Tracker ${index + 1}`),
+  );
 }

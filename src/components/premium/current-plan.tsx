@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { LAYOUT } from '@/constants/layout';
-import { useAppState } from '@/hooks/use-app';
 
-import { Banner } from '../base/banner';
 import { Button } from '../base/button';
 import { ListGroup, ListRow } from '../base/list-group';
 import { ScreenScrollView } from '../layout/screen';
@@ -15,16 +13,14 @@ import type { StoreRequests } from './use-store-requests';
 
 /** The Paywall's content for a user who has Premium. It offers no second purchase. */
 export function CurrentPlan({ requests }: { requests: StoreRequests }): ReactNode {
-  const { title, description } = usePlanSummary();
-  const source = useAppState((state) => state.entitlement?.source);
+  const { status, title, description } = usePlanSummary();
   return (
     <ScreenScrollView contentContainerStyle={styles.content}>
       <PaywallHero title="You have Premium" message="Thank you for supporting Awhile." />
       <ListGroup>
         <ListRow icon="check-circle" label={title} description={description} />
       </ListGroup>
-      {requests.notice && <Banner {...requests.notice} />}
-      {(source === 'monthly' || source === 'yearly') && (
+      {(status === 'monthly' || status === 'yearly') && (
         <Button
           label="Manage subscription"
           kind="secondary"

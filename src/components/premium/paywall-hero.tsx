@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-
-import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../base/app-text';
 import { Icon } from '../base/icon';
 import { IconTile } from '../base/tracker-icon';
+
+/** On a shorter screen, the tiles would push Continue out of view. */
+const MIN_TILES_HEIGHT = 720;
 
 const TILES = [
   { icon: 'car-outline', color: '#4DA3FF', size: 42 },
@@ -22,10 +23,10 @@ const BENEFITS = [
 ] as const;
 
 export function PaywallHero({ title, message }: { title: string; message: string }): ReactNode {
-  const isLargeText = useIsLargeText();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.hero}>
-      {!isLargeText && (
+      {height / fontScale >= MIN_TILES_HEIGHT && (
         <View style={styles.tiles}>
           {TILES.map((tile) => (
             <IconTile key={tile.icon} {...tile} />
@@ -35,7 +36,7 @@ export function PaywallHero({ title, message }: { title: string; message: string
       <AppText role="heading" variant="title" isCentered>
         {title}
       </AppText>
-      <AppText tone="textSecondary" isCentered>
+      <AppText tone="textSecondary" isCentered style={styles.message}>
         {message}
       </AppText>
       <View style={styles.benefits}>
@@ -51,9 +52,10 @@ export function PaywallHero({ title, message }: { title: string; message: string
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: 6, paddingBottom: 8 },
-  tiles: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 8 },
-  benefits: { maxWidth: '100%', gap: 7, marginTop: 6 },
+  hero: { alignItems: 'center', gap: 6, paddingTop: 4, paddingBottom: 14 },
+  message: { maxWidth: 310 },
+  tiles: { flexDirection: 'row', alignItems: 'center', gap: 8, marginBottom: 12 },
+  benefits: { maxWidth: '100%', gap: 8, marginTop: 10 },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   benefitLabel: { flexShrink: 1 },
 });

@@ -26,11 +26,13 @@ interface PaywallOfferProps {
 
 export function PaywallOffer({ reason, requests }: PaywallOfferProps): ReactNode {
   const activeTrackerCount = useAppState((state) => selectActiveTrackers(state).length);
+  const isPurchasePending = useAppState((state) => state.isPurchasePending);
   const { products, reload } = useProducts();
   const [selectedId, setSelectedId] = useState<ProductId>('yearly');
   const plans = Array.isArray(products) ? products : [];
   const selectedPlan = plans.find(({ id }) => id === selectedId) ?? plans[0];
-  const { activeRequest, notice } = requests;
+  const { activeRequest, purchaseNotice } = requests;
+  const notice = purchaseNotice ?? (isPurchasePending ? NOTICES.pending : null);
 
   return (
     <ScreenScrollView contentContainerStyle={styles.content}>

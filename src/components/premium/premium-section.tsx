@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
-import { LAYOUT } from '@/constants/layout';
 import { useAppState } from '@/hooks/use-app';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTheme } from '@/hooks/use-theme';
 
-import { Banner } from '../base/banner';
 import { ListGroup, ListRow } from '../base/list-group';
 import { SectionLabel } from '../base/section-label';
 import { usePlanSummary } from './use-plan-summary';
@@ -16,8 +14,8 @@ export function PremiumSection(): ReactNode {
   const navigation = useAppNavigation();
   const theme = useTheme();
   const isPremium = useAppState((state) => state.isPremium);
-  const { title, description } = usePlanSummary();
-  const { activeRequest, notice, restore, manageSubscription } = useStoreRequests();
+  const { status, title, description } = usePlanSummary();
+  const { activeRequest, restore, manageSubscription } = useStoreRequests();
   const spinner = <ActivityIndicator color={theme.accent} />;
 
   return (
@@ -28,7 +26,7 @@ export function PremiumSection(): ReactNode {
           icon={isPremium ? 'check-circle' : 'star'}
           label={title}
           description={description}
-          value={isPremium ? undefined : 'See plans'}
+          value={status === 'free' ? 'See plans' : undefined}
           onPress={() => navigation.navigate('Paywall', { reason: 'settings' })}
         />
         <ListRow
@@ -46,13 +44,6 @@ export function PremiumSection(): ReactNode {
           onPress={manageSubscription}
         />
       </ListGroup>
-      {notice && (
-        <View style={styles.notice}>
-          <Banner {...notice} />
-        </View>
-      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ notice: { marginTop: LAYOUT.cardGap } });

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useActions, useServices } from '@/hooks/use-app';
 import type { Product } from '@/lib/premium/plans';
 
-export type ProductsState = Product[] | 'loading' | 'unavailable';
+type ProductsState = Product[] | 'loading' | 'unavailable';
 
 /** Loads the products, and again on `reload` and when the phone goes offline or back online. */
 export function useProducts(): { products: ProductsState; reload(): void } {

@@ -13,62 +13,69 @@ type RequestName = 'purchase' | 'restore' | 'manage';
 export interface StoreRequests {
   /** While one request runs, further calls are ignored. */
   activeRequest: RequestName | null;
-  /** The outcome of the last request, unless it succeeded or the user cancelled it. */
-  notice: Notice | null;
+  /** Why the last purchase did not complete, unless the user cancelled it. */
+  purchaseNotice: Notice | null;
   purchase(productId: ProductId): Promise<void>;
   restore(): Promise<void>;
   manageSubscription(): Promise<void>;
 }
 
-function getErrorNotice(error: BillingErrorCode, failureNotice: Notice): Notice | null {
-  return { cancelled: null, unavailable: NOTICES.unavailable, failed: failureNotice }[error];
+function reportError(error: BillingErrorCode, failureMessage: string): void {
+  if (error === 'cancelled') return;
+  const message = error === 'unavailable' ? NOTICES.unavailable.title : failureMessage;
+  showToast({ message, tone: 'error' });
 }
 
 export function useStoreRequests(): StoreRequests {
   const actions = useActions();
   const [activeRequest, setActiveRequest] = useState<RequestName | null>(null);
-  const [notice, setNotice] = useState<Notice | null>(null);
+  const [purchaseNotice, setPurchaseNotice] = useState<Notice | null>(null);
   // The second tap of a double tap can arrive before `activeRequest` renders.
   const isRunning = useRef(false);
 
-  async function runRequest(name: RequestName, send: () => Promise<Notice | null>): Promise<void> {
+  async function runRequest(name: RequestName, sendRequest: () => Promise<void>): Promise<void> {
     if (isRunning.current) return;
     isRunning.current = true;
     setActiveRequest(name);
-    setNotice(null);
-    const outcome = await send();
-    if (outcome) AccessibilityInfo.announceForAccessibility(`${outcome.title}. ${outcome.message}`);
-    setNotice(outcome);
+    setPurchaseNotice(null);
+    await sendRequest();
     setActiveRequest(null);
     isRunning.current = false;
   }
 
+  async function purchase(productId: ProductId): Promise<void> {
+    const result = await actions.purchase(productId);
+    const outcome = result.ok ? result.value : result.error;
+    if (outcome === 'purchased') {
+      showToast({ message: 'Premium is unlocked', tone: 'success' });
+    } else if (outcome !== 'cancelled') {
+      setPurchaseNotice(NOTICES[outcome]);
+      AccessibilityInfo.announceForAccessibility(NOTICES[outcome].title);
+    }
+  }
+
+  async function restore(): Promise<void> {
+    const result = await actions.restorePurchases();
+    if (!result.ok) {
+      reportError(result.error, "Couldn't restore. Check that you're signed in to the store.");
+    } else if (result.value === 'restored') {
+      showToast({ message: 'Premium is restored', tone: 'success' });
+    } else {
+      showToast({ message: 'Nothing to restore on this store account', tone: 'info' });
+    }
+  }
+
+  async function manageSubscription(): Promise<void> {
+    const result = await actions.manageSubscription();
+    if (!result.ok)
+      reportError(result.error, "Couldn't open your subscriptions. Try the store's own app.");
+  }
+
   return {
     activeRequest,
-    notice,
-
-    purchase: (productId) =>
-      runRequest('purchase', async () => {
-        const result = await actions.purchase(productId);
-        if (!result.ok) return getErrorNotice(result.error, NOTICES.purchaseFailed);
-        if (result.value === 'pending') return NOTICES.pending;
-        showToast({ message: 'Premium is unlocked', tone: 'success' });
-        return null;
-      }),
-
-    restore: () =>
-      runRequest('restore', async () => {
-        const result = await actions.restorePurchases();
-        if (!result.ok) return getErrorNotice(result.error, NOTICES.restoreFailed);
-        if (result.value === 'nothingToRestore') return NOTICES.nothingToRestore;
-        showToast({ message: 'Premium is restored', tone: 'success' });
-        return null;
-      }),
-
-    manageSubscription: () =>
-      runRequest('manage', async () => {
-        const result = await actions.manageSubscription();
-        return result.ok ? null : getErrorNotice(result.error, NOTICES.manageFailed);
-      }),
+    purchaseNotice,
+    purchase: (productId) => runRequest('purchase', () => purchase(productId)),
+    restore: () => runRequest('restore', restore),
+    manageSubscription: () => runRequest('manage', manageSubscription),
   };
 }

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { CachedEntitlement, Entitlement, Timestamp } from '../model';
 
-export const ENTITLEMENT_CACHE_DURATION_MS = 7 * millisecondsInDay;
+const ENTITLEMENT_CACHE_DURATION_MS = 7 * millisecondsInDay;
 
 export const FREE_ENTITLEMENT: Entitlement = { isPremium: false, source: 'none', expiresAt: null };
 

@@ -6,14 +6,13 @@ interface PaywallPitch {
   message: string;
 }
 
-const LIMIT_TITLE = 'Room for everything';
-const STYLE_TITLE = 'Make it yours';
+const DEFAULT_TITLE = 'Room for everything';
 
 /** Returns the Paywall's heading and the sentence that says why it opened. */
 export function getPaywallPitch(reason: PaywallReason, activeTrackerCount: number): PaywallPitch {
   if (reason === 'settings') {
     return {
-      title: LIMIT_TITLE,
+      title: DEFAULT_TITLE,
       message: 'History, reminders, widgets and export are always free. Premium adds:',
     };
   }
@@ -22,7 +21,7 @@ export function getPaywallPitch(reason: PaywallReason, activeTrackerCount: numbe
       activeTrackerCount > FREE_TRACKER_LIMIT
         ? `Your ${activeTrackerCount} trackers stay, but the free plan has room for ${FREE_TRACKER_LIMIT}.`
         : `You're using all ${FREE_TRACKER_LIMIT} free trackers.`;
-    return { title: LIMIT_TITLE, message: `${usage} Premium removes the limit.` };
+    return { title: DEFAULT_TITLE, message: `${usage} Premium removes the limit.` };
   }
-  return { title: STYLE_TITLE, message: `That ${reason} is part of Premium, along with:` };
+  return { title: 'Make it yours', message: `That ${reason} is part of Premium, along with:` };
 }

@@ -33,7 +33,7 @@ export function getPlanNote(product: Product): string {
 
 export function getPaymentTerms(product: Product): string {
   const payment = `${product.price} ${getBillingPeriod(product)}`;
-  return product.id === 'lifetime'
-    ? `${payment}. Nothing renews.`
-    : `${payment}, renews until you cancel.`;
+  if (product.id === 'lifetime') return `${payment}. Nothing renews.`;
+  const renewal = `${payment}, renews until you cancel.`;
+  return product.isFamilyShareable ? `${renewal} Family members keep their own trackers.` : renewal;
 }

@@ -6,7 +6,7 @@ import { createFailure, createSuccess, type Result } from '../result';
 import { cacheEntitlement } from './cache-entitlement';
 import { refreshEntitlement } from './refresh-entitlement';
 
-export type BillingResult<Value> = Result<Value, BillingErrorCode>;
+type BillingResult<Value> = Result<Value, BillingErrorCode>;
 
 /** These wait on the store outside the action queue. A failure leaves the cache unchanged. */
 export interface PremiumActions {
