@@ -35,5 +35,7 @@ export function getPaymentTerms(product: Product): string {
   const payment = `${product.price} ${getBillingPeriod(product)}`;
   if (product.id === 'lifetime') return `${payment}. Nothing renews.`;
   const renewal = `${payment}, renews until you cancel.`;
-  return product.isFamilyShareable ? `${renewal} Family members keep their own trackers.` : renewal;
+  return product.isFamilyShareable
+    ? `${renewal}\nFamily members keep their own trackers.`
+    : renewal;
 }

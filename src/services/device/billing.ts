@@ -37,7 +37,8 @@ export function createDeviceBilling(): Billing {
    */
   function acknowledgePurchases(purchases: readonly StorePurchase[]): void {
     for (const { id, isPending, isAcknowledged } of purchases) {
-      if (!isPending && !isAcknowledged) nativeModule.acknowledgePurchase?.(id).catch(() => undefined);
+      if (!isPending && !isAcknowledged)
+        nativeModule.acknowledgePurchase?.(id).catch(() => undefined);
     }
   }
 
