@@ -10,9 +10,7 @@ const PREBUILD_INPUTS = ['app.config.ts', 'assets', 'modules', 'package.json', '
 function prebuildTemporaryCopy() {
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'awhile-prebuild-'));
   process.on('exit', () => fs.rmSync(directory, { recursive: true }));
-  for (const name of fs
-    .readdirSync(PROJECT_ROOT)
-    .filter((name) => PREBUILD_INPUTS.includes(name))) {
+  for (const name of PREBUILD_INPUTS) {
     fs.cpSync(path.join(PROJECT_ROOT, name), path.join(directory, name), { recursive: true });
   }
   fs.symlinkSync(path.join(PROJECT_ROOT, 'node_modules'), path.join(directory, 'node_modules'));

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LAYOUT } from '@/constants/layout';
 import { useToday } from '@/hooks/use-app';
@@ -12,6 +12,9 @@ import type { WidgetSlots, WidgetTracker } from '@/lib/widgets/snapshot';
 
 import { PreviewText } from './preview-text';
 import { WidgetTile } from './widget-tile';
+
+/** On a narrower window, a small preview's count shrinks to keep its unit on the same line. */
+const FULL_SIZE_WINDOW_WIDTH = 390;
 
 interface PreviewFrameProps {
   label: string;
@@ -39,6 +42,7 @@ function PreviewFrame({ label, tintColor, children }: PreviewFrameProps): ReactN
 
 function SmallPreview({ tracker }: { tracker: WidgetTracker }): ReactNode {
   const count = getWidgetCount(tracker, useToday());
+  const scale = Math.min(1, useWindowDimensions().width / FULL_SIZE_WINDOW_WIDTH);
   return (
     <PreviewFrame
       label={`Small widget: ${formatWidgetLabel(tracker, count)}`}
@@ -47,7 +51,7 @@ function SmallPreview({ tracker }: { tracker: WidgetTracker }): ReactNode {
       <WidgetTile tracker={tracker} />
       <View>
         <View style={styles.count}>
-          <PreviewText size={count.headlineSize} weight="700">
+          <PreviewText size={count.headlineSize * scale} weight="700">
             {count.headline}
           </PreviewText>
           <PreviewText size={12} tone="textSecondary">

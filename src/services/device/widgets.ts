@@ -10,14 +10,20 @@ import { getDeviceLocaleSettings } from './locale';
 
 /** The iOS implementation. Metro resolves `widgets.android.ts` on Android. */
 export function createDeviceWidgets(): Widgets {
+  let writtenJson: string | null = null;
   return {
-    async update(data) {
+    async update({ slots, themeId }) {
+      // `daysSince` is part of this comparison, so each new day extends the timeline.
+      const json = JSON.stringify({ slots, themeId });
+      if (json === writtenJson) return;
+      writtenJson = null;
       const formats = createDateFormats(getDeviceLocaleSettings());
-      const timeline = createTimeline(data, Date.now(), formats);
+      const timeline = createTimeline({ slots, themeId }, Date.now(), formats);
       for (const name of Object.values(WIDGET_NAMES)) {
         // Creating a widget stores its layout, so the layout and its props always match.
         createWidget(name, renderIosWidget).updateTimeline(timeline);
       }
+      writtenJson = json;
     },
   };
 }
