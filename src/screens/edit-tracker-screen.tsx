@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,6 +28,25 @@ export function EditTrackerScreen({ route: { params } }: ScreenProps<'EditTracke
   );
   const unarchiveTracker = useUnarchive();
 
+  // A template has chosen the style already, so its form leads with what is still open.
+  const isFromTemplate = params.templateId !== undefined;
+  const styleFields = (
+    <Fragment key="style">
+      <CategoryField />
+      <IconField savedIcon={tracker?.icon} />
+      <ColorField savedColor={tracker?.color} />
+    </Fragment>
+  );
+  const timingFields = (
+    <Fragment key="timing">
+      {isNew && <LastDoneField />}
+      <ReminderField
+        tracker={tracker}
+        templateId={tracker?.templateId ?? params.templateId ?? null}
+      />
+    </Fragment>
+  );
+
   return (
     <Screen title={isNew ? 'New tracker' : 'Edit tracker'} dismissKind="close">
       <FormLayout
@@ -41,14 +60,7 @@ export function EditTrackerScreen({ route: { params } }: ScreenProps<'EditTracke
         <FormProvider {...form}>
           <CardPreview tracker={tracker} />
           <NameField />
-          <CategoryField />
-          <IconField savedIcon={tracker?.icon} />
-          <ColorField savedColor={tracker?.color} />
-          {isNew && <LastDoneField />}
-          <ReminderField
-            tracker={tracker}
-            templateId={tracker?.templateId ?? params.templateId ?? null}
-          />
+          {isFromTemplate ? [timingFields, styleFields] : [styleFields, timingFields]}
         </FormProvider>
         {tracker && (
           <View style={styles.management}>
