@@ -6,10 +6,12 @@ import {
   getCard,
   getCardNames,
   launchApp,
+  openDetail,
   pressButton,
   pressElement,
   selectOption,
 } from '../support/launch-app';
+import { createTestServices } from '../support/test-services';
 import { CSV_HEADER } from '../support/transfer';
 
 const TRACKERS = [
@@ -57,6 +59,23 @@ describe('export', () => {
 
     expect(screen.getByText('Export failed, try again')).toBeOnTheScreen();
     expect(files.sharedFiles).toEqual([]);
+  });
+
+  test('the crash fallback exports JSON', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    const services = createTestServices();
+    services.DatePicker = () => {
+      throw new Error('Render failure');
+    };
+    await launchApp({ services, trackers: TRACKERS });
+    await openDetail('vacuum');
+    await pressButton('Add past entry');
+    await pressButton(/^Date,/);
+
+    await pressButton('Export your data');
+
+    expect(JSON.parse(services.files.sharedFiles[0].content).trackers).toHaveLength(2);
+    consoleError.mockRestore();
   });
 
   test('no second export starts while the share sheet is open', async () => {
@@ -155,6 +174,12 @@ describe('import', () => {
 
     expect(screen.getByText('Nothing to import')).toBeOnTheScreen();
     expect(screen.queryByTestId('import-confirm')).toBeNull();
+  });
+
+  test('a header without rows has nothing to import', async () => {
+    await openImport('Date,Sweep,Mop');
+
+    expect(screen.getByText('This file has no entries.')).toBeOnTheScreen();
   });
 
   test('a refusal names its cause', async () => {

@@ -44,13 +44,13 @@ function OfferNotice({ copy, trackers }: Offer): ReactNode {
     useRecoveryCopy(copy);
   const cause = isPartlyUnreadable
     ? "Some of your data couldn't be read"
-    : "Your trackers are missing from this phone's storage";
+    : "Your trackers couldn't be found";
   const isBusy = activeOperation !== null;
   return (
     <NoticeScreen
       icon="life-buoy"
       title="Restore your trackers?"
-      message={`${cause}, but Awhile has a recovery copy from ${savedAtText}. If you're not sure, it will wait in Settings.`}
+      message={`${cause}, but there's a recovery copy from ${savedAtText}. You can also restore it later, in Settings.`}
     >
       <OfferedTrackers trackers={trackers} />
       <FieldError message={errorMessage} />

@@ -1,16 +1,16 @@
 import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { describeColumns } from '@/lib/import/import-text';
 import type { Columns } from '@/lib/import/columns';
+import { describeColumns } from '@/lib/import/import-text';
 import type { ColumnQuestion } from '@/lib/import/read-table';
 
 import { Button } from '../base/button';
 import { FieldError } from '../base/field-error';
 import { ListGroup } from '../base/list-group';
-import { RadioRow } from '../base/radio-row';
 import { SectionLabel } from '../base/section-label';
 import { ScreenFooter, ScreenScrollView } from '../layout/screen';
+import { ChoiceRow } from './choice-row';
 import { StepHeading } from './step-heading';
 
 const ROLES = [
@@ -57,7 +57,8 @@ export function ColumnChoice({ question, onAnswer }: ColumnChoiceProps): ReactNo
             <View role="radiogroup" aria-label={label}>
               <ListGroup>
                 {descriptions.map(({ index, title, sample }) => (
-                  <RadioRow
+                  <ChoiceRow
+                    role="radio"
                     key={index}
                     label={title}
                     description={sample}
@@ -67,7 +68,8 @@ export function ColumnChoice({ question, onAnswer }: ColumnChoiceProps): ReactNo
                   />
                 ))}
                 {role === 'note' && (
-                  <RadioRow
+                  <ChoiceRow
+                    role="radio"
                     label="No notes"
                     isSelected={columns.note === null}
                     onPress={() => selectColumn('note', null)}

@@ -8,9 +8,9 @@ import type { DateOrderQuestion } from '@/lib/import/read-table';
 
 import { Button } from '../base/button';
 import { ListGroup } from '../base/list-group';
-import { RadioRow } from '../base/radio-row';
 import { SectionLabel } from '../base/section-label';
 import { ScreenFooter, ScreenScrollView } from '../layout/screen';
+import { ChoiceRow } from './choice-row';
 import { StepHeading } from './step-heading';
 
 const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];
@@ -35,7 +35,8 @@ export function DateOrderChoice({ question, onAnswer }: DateOrderChoiceProps): R
         <View role="radiogroup" aria-label="Date order">
           <ListGroup>
             {DATE_ORDERS.map((order) => (
-              <RadioRow
+              <ChoiceRow
+                role="radio"
                 key={order}
                 label={dateFormats.formatLongDate(example[order], example[order])}
                 description={DATE_ORDER_LABELS[order]}

@@ -47,6 +47,13 @@ export function ImportStepView({ flow }: { flow: ImportFlow }): ReactNode {
         />
       );
     case 'preview':
+      if (step.preview.plan.length === 0 && step.preview.dataset.issues.length === 0) {
+        return (
+          <StepNotice icon="file" title="Nothing to import" message="This file has no entries.">
+            <Button label="Choose another file" onPress={flow.chooseFile} />
+          </StepNotice>
+        );
+      }
       return (
         <PreviewList
           preview={step.preview}
@@ -78,7 +85,7 @@ export function ImportStepView({ flow }: { flow: ImportFlow }): ReactNode {
       return (
         <StepNotice icon="check" title="Import complete" message={describeResult(step.summary)}>
           <Button label="Done" onPress={() => navigation.popTo('Tabs', { screen: 'Home' })} />
-          <TextButton label="Import another file" onPress={flow.chooseFile} />
+          <Button kind="secondary" label="Import another file" onPress={flow.chooseFile} />
         </StepNotice>
       );
   }

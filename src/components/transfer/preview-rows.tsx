@@ -9,9 +9,9 @@ import type { PlannedTracker } from '@/lib/import/plan-import';
 import { formatCount, formatEntryCount } from '@/lib/text';
 
 import { AppText } from '../base/app-text';
-import { Icon } from '../base/icon';
 import { ListRow } from '../base/list-group';
 import { IconTile } from '../base/tracker-icon';
+import { ChoiceRow } from './choice-row';
 
 export function IssueRow({ issue }: { issue: ImportIssue }): ReactNode {
   return (
@@ -59,19 +59,12 @@ export function PlannedTrackerRow({ planned, choice }: PlannedTrackerRowProps): 
     return <ListRow {...rowProps} description={describeEntries()} value={status} />;
   }
   return (
-    <ListRow
+    <ChoiceRow
       {...rowProps}
       role="checkbox"
-      aria-checked={choice.isActive}
+      isSelected={choice.isActive}
       aria-label={`Keep ${tracker.name} active, ${describeEntries()}`}
       description={`${choice.isActive ? 'Active' : 'Archived'} · ${describeEntries()}`}
-      trailing={
-        <Icon
-          name={choice.isActive ? 'check-square' : 'square'}
-          size={22}
-          tone={choice.isActive ? 'accent' : 'textMuted'}
-        />
-      }
       onPress={choice.onToggle}
     />
   );

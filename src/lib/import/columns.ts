@@ -85,7 +85,11 @@ export function findKnownHeaderIndex(rows: readonly (readonly string[])[]): numb
   const index = rows.findIndex(
     (cells) => isHeader(cells) && findCandidates(cells, 'name').length > 0,
   );
-  return index >= 0 ? index : rows.findIndex(isHeader);
+  if (index >= 0) return index;
+  // Below the first data rows, a cell such as `Day` is a value. One row can be a dated title.
+  return rows.findIndex(
+    (cells, rowIndex) => isHeader(cells) && rows.slice(0, rowIndex).filter(isDataRow).length < 2,
+  );
 }
 
 /** Returns the index of the header among the non-empty `rows`, or -1 if they start with data. */

@@ -13,7 +13,7 @@ export const FORMAT_LABELS: Record<ImportFormat, string> = {
   loop: 'a Loop Habit Tracker export',
   habitBull: 'a HabitBull export',
   trackAndGraph: 'a Track & Graph export',
-  table: 'a table',
+  table: 'a CSV table',
 };
 
 export const DATE_ORDER_LABELS: Record<DateOrder, string> = {

@@ -52,6 +52,10 @@ export function* readTable(
   now: Timestamp,
 ): Job<Reading | Question> {
   const { header, rows } = table;
+  if (rows.length === 0) {
+    const dataset: ImportDataset = { format: 'table', trackers: [], issues: [] };
+    return { kind: 'dataset', dataset, answeredQuestions: [] };
+  }
   const columns = choices.columns ?? findColumns(header?.cells ?? []);
   const columnQuestion: ColumnQuestion = { kind: 'columns', table, columns };
   if (columns.date === null) return columnQuestion;

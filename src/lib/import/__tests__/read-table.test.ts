@@ -84,6 +84,12 @@ describe('columns', () => {
     expect(readRows(content, { columns })).toEqual([['Saugen', getNoon('2026-01-12'), null]]);
   });
 
+  test('a value that spells a header does not hide the rows above it', () => {
+    const { table } = readContent('Was,Wann\nA,2026-01-12\nB,2026-01-13\nC,when');
+
+    expect(table.rows).toHaveLength(3);
+  });
+
   test('one name under two categories is two trackers', () => {
     const { trackers } = readContent(
       'Name,Category,Date\nFilter,car,2026-01-12\nFilter,Home,2026-01-12\nFilter,,2026-01-13',

@@ -23,6 +23,19 @@ test('a preview writes nothing', async () => {
   expect(listTrackers(await app.restart())).toEqual([]);
 });
 
+test('an imported reminder is scheduled', async () => {
+  const app = await startStore();
+  const reminder = { reminderMode: 'afterDays', reminderDays: 7, reminderTime: '09:00' };
+  const entries = [{ occurredAt: '2027-01-10T08:00' }];
+
+  await importContent(app, formatJson({ id: 'mop', name: 'Mop', ...reminder, entries }));
+  await flushTasks();
+
+  expect(app.services.reminders.pending).toMatchObject([
+    { trackerId: 'mop', fireAt: parseTime('2027-01-17T09:00') },
+  ]);
+});
+
 describe('merging', () => {
   test('a match by name gains entries and keeps its own fields and entries', async () => {
     const app = await startStore({ trackers: [STORED_MOP] });
