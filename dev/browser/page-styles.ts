@@ -10,6 +10,8 @@ const PAGE_STYLES = `
   :has(> input[role='switch']) > :first-child { height: 100% !important; border-radius: 16px !important; }
   :has(> input[role='switch']) > :nth-child(2) { width: 27px !important; height: 27px !important; margin: 2px !important; background: #fff !important; }
   :has(> input[role='switch']:checked) > :nth-child(2) { margin-left: -29px !important; }
+  /* A covered screen keeps its layout, as on a phone. Rows of no height would all be mounted. */
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
   * { scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
   :focus { outline: none; }
 `;
