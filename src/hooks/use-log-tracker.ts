@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition } from 'react';
 
 import { COMPLETION_DURATION_MS } from '@/constants/animations';
 import type { Entry, Tracker } from '@/lib/model';
@@ -8,14 +8,8 @@ import { useActions, useAppStore, useServices } from './use-app';
 import { useAppNavigation } from './use-app-navigation';
 import { useConfirm } from './use-confirm';
 
-export interface TrackerLogger {
-  /** Logs the current time, with the repeat question, the haptic and the toast. */
-  logTracker(tracker: Tracker): Promise<void>;
-  /** The new entry, while its completion animation plays. */
-  loggedEntry: Entry | null;
-  /** True from the end of the hold to the end of the completion animation. */
-  isLogging: boolean;
-}
+/** Logs the current time. Resolves to `null` if the user declines a repeat or the save fails. */
+export type LogTracker = (tracker: Tracker) => Promise<Entry | null>;
 
 export function showHoldHint(): void {
   showToast({ message: 'Keep holding to log', tone: 'info' });
@@ -49,24 +43,13 @@ export function useLogToast(): (tracker: Tracker, entry: Entry) => void {
     });
 }
 
-export function useLogTracker(): TrackerLogger {
+/** Returns a function that logs with the repeat question, the haptic and the toast. */
+export function useLogTracker(): LogTracker {
   const actions = useActions();
   const store = useAppStore();
   const { haptics } = useServices();
   const requestConfirmation = useConfirm();
   const showLogToast = useLogToast();
-  const [isSaving, setIsSaving] = useState(false);
-  const [loggedEntry, setLoggedEntry] = useState<Entry | null>(null);
-
-  useEffect(() => {
-    if (!loggedEntry) return;
-    const timer = setTimeout(() => {
-      setLoggedEntry(null);
-      if (!store.getState().settings.isHoldHintDismissed)
-        void actions.updateSettings({ isHoldHintDismissed: true });
-    }, COMPLETION_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [loggedEntry, actions, store]);
 
   async function saveEntry(tracker: Tracker): Promise<Entry | null> {
     let result = await actions.logEntry(tracker.id);
@@ -83,15 +66,19 @@ export function useLogTracker(): TrackerLogger {
     return result.ok ? result.value : null;
   }
 
-  async function logTracker(tracker: Tracker): Promise<void> {
-    setIsSaving(true);
-    const entry = await saveEntry(tracker);
-    setIsSaving(false);
-    if (!entry) return;
-    setLoggedEntry(entry);
-    haptics.playSuccess();
-    showLogToast(tracker, entry);
+  function dismissHoldHint(): void {
+    if (!store.getState().settings.isHoldHintDismissed)
+      void actions.updateSettings({ isHoldHintDismissed: true });
   }
 
-  return { logTracker, loggedEntry, isLogging: isSaving || loggedEntry !== null };
+  return async (tracker) => {
+    const entry = await saveEntry(tracker);
+    if (entry) {
+      haptics.playSuccess();
+      startTransition(() => showLogToast(tracker, entry));
+      // Removing the hint moves the cards, so it waits for the animation.
+      setTimeout(dismissHoldHint, COMPLETION_DURATION_MS);
+    }
+    return entry;
+  };
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/base/button';
@@ -14,6 +14,7 @@ import { PatternsSection } from '@/components/patterns/patterns-section';
 import { LAYOUT } from '@/constants/layout';
 import { useHistory, useTracker } from '@/hooks/use-app';
 import type { ScreenProps } from '@/hooks/use-app-navigation';
+import { useCompletion } from '@/hooks/use-completion';
 import { useLogTracker } from '@/hooks/use-log-tracker';
 
 export function TrackerDetailScreen({
@@ -23,7 +24,9 @@ export function TrackerDetailScreen({
   const { trackerId } = route.params;
   const tracker = useTracker(trackerId);
   const history = useHistory(trackerId);
-  const { logTracker, loggedEntry } = useLogTracker();
+  const { logWithCompletion, loggedEntry } = useCompletion(useLogTracker());
+  // The figures that read the whole history follow a change one render later than the count.
+  const deferredHistory = useDeferredValue(history);
 
   if (!tracker) {
     return (
@@ -62,11 +65,11 @@ export function TrackerDetailScreen({
           <>
             <View style={styles.summary}>
               <DaysSinceHero tracker={tracker} history={history} loggedEntryId={loggedEntry?.id} />
-              <DetailActions tracker={tracker} onLog={() => logTracker(tracker)} />
+              <DetailActions tracker={tracker} onLog={() => logWithCompletion(tracker)} />
               <EstimateCard tracker={tracker} history={history} />
             </View>
-            <StatisticsSection history={history} color={tracker.color} />
-            <PatternsSection history={history} color={tracker.color} />
+            <StatisticsSection history={deferredHistory} color={tracker.color} />
+            <PatternsSection history={deferredHistory} color={tracker.color} />
           </>
         }
       />

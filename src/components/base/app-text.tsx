@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import {
   DEFAULT_MAX_FONT_SCALE,
@@ -27,13 +27,10 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
-      style={[
-        TEXT_VARIANTS[variant],
-        { color: theme[tone] },
-        isCentered && { textAlign: 'center' },
-        style,
-      ]}
+      style={[styles[variant], { color: theme[tone] }, isCentered && styles.centered, style]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...TEXT_VARIANTS, centered: { textAlign: 'center' } });

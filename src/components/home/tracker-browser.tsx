@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LAYOUT } from '@/constants/layout';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useLogTracker } from '@/hooks/use-log-tracker';
+
 import { useMoveTracker } from '@/hooks/use-move-tracker';
 import { useTrackerList } from '@/hooks/use-tracker-list';
 import type { TrackerMatch } from '@/lib/tracker-search';
@@ -28,8 +28,8 @@ const MAX_DRAGGABLE_CARD_COUNT = 20;
 /** Home with at least one tracker: search, filters and the cards. */
 export function TrackerBrowser(): ReactNode {
   const navigation = useAppNavigation();
-  const { logTracker, loggedEntry, isLogging } = useLogTracker();
-  const { matches, filter, categories, sortMode, updateFilter } = useTrackerList(isLogging);
+
+  const { matches, filter, categories, sortMode, logTracker, updateFilter } = useTrackerList();
   const moveTracker = useMoveTracker(filter.category);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
@@ -48,7 +48,7 @@ export function TrackerBrowser(): ReactNode {
       <CardComponent
         tracker={tracker}
         matchingNote={matchingNote}
-        loggedEntryId={loggedEntry?.trackerId === tracker.id ? loggedEntry.id : undefined}
+
         onLog={logTracker}
         onMove={canReorder ? moveTracker : undefined}
       />

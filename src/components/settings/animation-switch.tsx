@@ -26,6 +26,7 @@ export function AnimationSwitch(): ReactNode {
       trailing={
         <View aria-hidden style={styles.indicator}>
           <Switch
+            testID="switch"
             value={isEnabled}
             trackColor={{ false: theme.track, true: theme.buttonFill }}
             ios_backgroundColor={theme.track}

@@ -5,8 +5,9 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { LAYOUT } from '@/constants/layout';
 import { useHistory } from '@/hooks/use-app';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useCompletion } from '@/hooks/use-completion';
 import { useHoldGesture } from '@/hooks/use-hold-gesture';
-import { showHoldHint } from '@/hooks/use-log-tracker';
+import { showHoldHint, type LogTracker } from '@/hooks/use-log-tracker';
 import { useTrackerPalette } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/model';
 
@@ -24,9 +25,7 @@ export const MOVE_ACTIONS = [
 export interface TrackerCardProps {
   tracker: Tracker;
   matchingNote?: string;
-  /** Set while this tracker's completion animation plays. */
-  loggedEntryId?: string;
-  onLog(tracker: Tracker): void;
+  onLog: LogTracker;
   /** Set in manual sort. */
   onMove?(tracker: Tracker, offset: -1 | 1): void;
 }
@@ -35,18 +34,18 @@ export interface TrackerCardProps {
 export const TrackerCard = memo(function TrackerCard({
   tracker,
   matchingNote,
-  loggedEntryId,
   onLog,
   onMove,
 }: TrackerCardProps): ReactNode {
   const navigation = useAppNavigation();
   const history = useHistory(tracker.id);
   const palette = useTrackerPalette(tracker.color);
+  const { logWithCompletion, loggedEntry } = useCompletion(onLog);
   const openDetail = (): void => navigation.navigate('TrackerDetail', { trackerId: tracker.id });
   const { gesture, progress } = useHoldGesture({
     testId: tracker.id,
     isHoldEnabled: !tracker.archived,
-    onHold: () => onLog(tracker),
+    onHold: () => logWithCompletion(tracker),
     onTap: openDetail,
     onEarlyRelease: showHoldHint,
   });
@@ -61,7 +60,7 @@ export const TrackerCard = memo(function TrackerCard({
     nativeEvent: { actionName },
   }: AccessibilityActionEvent): void {
     if (actionName === 'activate') openDetail();
-    else if (actionName === 'log') onLog(tracker);
+    else if (actionName === 'log') logWithCompletion(tracker);
     else onMove?.(tracker, actionName === 'moveUp' ? -1 : 1);
   }
 
@@ -79,9 +78,10 @@ export const TrackerCard = memo(function TrackerCard({
           onAccessibilityTap={openDetail}
         >
           <HoldFill progress={progress} color={palette.tile} borderRadius={INNER_RADIUS} />
-          {loggedEntryId !== undefined && (
+          {/* The list can recycle this card for another tracker during the animation. */}
+          {loggedEntry?.trackerId === tracker.id && (
             <CompletionAnimation
-              key={loggedEntryId}
+              key={loggedEntry.id}
               color={tracker.color}
               borderRadius={INNER_RADIUS}
             />
