@@ -19,6 +19,7 @@ const PRIVACY: DocumentContent = {
       heading: 'Reminders and widgets',
       paragraphs: [
         'Both are made on the phone. They show tracker names, so anyone who can see your Lock Screen or Home Screen can read those.',
+        'On Android, other apps on the phone can read the picture that a widget shows. A widget never shows notes.',
       ],
     },
     {

@@ -25,4 +25,16 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
+// React Native's own mock never calls `onDismiss`, which iOS calls once `visible` turns false.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect } = jest.requireActual('react');
+  function Modal({ visible = true, onDismiss, ...props }) {
+    useEffect(() => {
+      if (!visible) onDismiss?.();
+    }, [visible, onDismiss]);
+    return visible ? createElement('Modal', props) : null;
+  }
+  return { __esModule: true, default: Modal };
+});
+
 setUpTests();

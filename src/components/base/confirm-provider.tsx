@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { LAYOUT } from '@/constants/layout';
 import { OVERLAY_SHADOW } from '@/constants/palette';
@@ -22,13 +22,18 @@ function ConfirmDialog({
   onAnswer,
 }: ConfirmDialogProps): ReactNode {
   const theme = useTheme();
-  const handleCancel = (): void => onAnswer(false);
+  const [answer, setAnswer] = useState<boolean | null>(null);
+  // iOS must finish this dismissal before the caller can dismiss a native modal route.
+  const submitAnswer = Platform.OS === 'ios' ? setAnswer : onAnswer;
+  const handleCancel = (): void => submitAnswer(false);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      visible={answer === null}
+      onDismiss={() => onAnswer(answer === true)}
       onRequestClose={handleCancel}
     >
       <View
@@ -59,7 +64,7 @@ function ConfirmDialog({
               <Button
                 kind={isDestructive ? 'destructive' : 'primary'}
                 label={confirmLabel}
-                onPress={() => onAnswer(true)}
+                onPress={() => submitAnswer(true)}
                 style={styles.button}
               />
             </View>

@@ -2,7 +2,8 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView, KeyboardEvents } from 'react-native-keyboard-controller';
@@ -37,6 +38,8 @@ export function SheetFrame({
 }: SheetProps): ReactNode {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const topInset = insets.top + 8;
+  const [frameHeight, setFrameHeight] = useState<number>();
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
 
   useEffect(() => {
@@ -50,13 +53,19 @@ export function SheetFrame({
   return (
     <GestureHandlerRootView style={[styles.fill, { backgroundColor: theme.scrim }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={styles.fill} onAccessibilityEscape={onClose}>
+        <View
+          style={styles.fill}
+          onAccessibilityEscape={onClose}
+          onLayout={(event) => setFrameHeight(event.nativeEvent.layout.height)}
+        >
           <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.fill} />
           <BottomSheet
             accessible={false}
             accessibilityRole="none"
             accessibilityLabel={null}
-            topInset={insets.top + 8}
+            topInset={topInset}
+            // When the keyboard resizes its container, BottomSheet ignores a target position of 0.
+            maxDynamicContentSize={frameHeight && frameHeight - topInset - 1}
             enablePanDownToClose={canSwipeToClose}
             enableContentPanningGesture={false}
             onClose={onClose}
@@ -110,8 +119,11 @@ function SheetHandle(): ReactNode {
 
 /** A bottom sheet above the whole app, open while mounted. */
 export function Sheet(props: SheetProps): ReactNode {
+  // A widget or a reminder can open another screen while the sheet is up.
+  const isFocused = useIsFocused();
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -2,10 +2,11 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { LAYOUT } from '@/constants/layout';
-import { DEFAULT_MAX_FONT_SCALE } from '@/constants/typography';
+
 import { useTheme } from '@/hooks/use-theme';
 
 import { FieldError } from './field-error';
+import { getInputProps } from './input-props';
 
 export interface TextFieldProps extends TextInputProps {
   /** The accessibility label. A `SectionLabel` shows the visible one. */
@@ -42,10 +43,7 @@ export function TextField({
         {leading}
         <TextInput
           aria-label={label}
-          placeholderTextColor={theme.textMuted}
-          selectionColor={theme.accent}
-          keyboardAppearance={theme.colorScheme}
-          maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
+          {...getInputProps(theme)}
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);

@@ -10,9 +10,10 @@ import { useTheme } from '@/hooks/use-theme';
 import { AppText } from '../base/app-text';
 import { buttonStyles } from '../base/button';
 import { Icon } from '../base/icon';
+import { ACTIVATE_ACTIONS, LOG_ACTION } from './accessibility-actions';
 import { HoldFill } from './hold-fill';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }, { name: 'log', label: 'Log now' }];
+const ACCESSIBILITY_ACTIONS = [...ACTIVATE_ACTIONS, LOG_ACTION];
 
 export function HoldToLogButton({ onLog }: { onLog(): void }): ReactNode {
   const { buttonFill } = useTheme();

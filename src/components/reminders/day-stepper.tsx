@@ -8,6 +8,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { formatDayCount } from '@/lib/text';
 
 import { Icon } from '../base/icon';
+import { getInputProps } from '../base/input-props';
 import { Touchable } from '../base/touchable';
 
 const { fontFamily, fontSize } = TEXT_VARIANTS.label;
@@ -63,9 +64,7 @@ export function DayStepper({ value, hasError, onChange, ref }: DayStepperProps):
         returnKeyType="done"
         selectTextOnFocus
         maxLength={String(MAX_REMINDER_DAYS).length}
-        maxFontSizeMultiplier={DEFAULT_MAX_FONT_SCALE}
-        selectionColor={theme.accent}
-        keyboardAppearance={theme.colorScheme}
+        {...getInputProps(theme)}
         value={value === null ? '' : String(value)}
         onChangeText={handleChangeText}
         onFocus={() => setIsFocused(true)}

@@ -12,6 +12,7 @@ import { useTrackerPalette } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/model';
 
 import { CompletionAnimation } from '../completion/completion-animation';
+import { ACTIVATE_ACTIONS, LOG_ACTION } from '../logging/accessibility-actions';
 import { HoldFill } from '../logging/hold-fill';
 import { TrackerCardFace } from './tracker-card-face';
 
@@ -51,8 +52,8 @@ export const TrackerCard = memo(function TrackerCard({
   });
 
   const accessibilityActions = [
-    { name: 'activate' },
-    ...(tracker.archived ? [] : [{ name: 'log', label: 'Log now' }]),
+    ...ACTIVATE_ACTIONS,
+    ...(tracker.archived ? [] : [LOG_ACTION]),
     ...(onMove ? MOVE_ACTIONS : []),
   ];
 
