@@ -55,7 +55,10 @@ module.exports = defineConfig([
     files: ['src/lib/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react', 'react-native*', 'expo', 'expo-*'] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-native*', 'expo', 'expo-*'] },
+      ],
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'Take `now` as a parameter.' },

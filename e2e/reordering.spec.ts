@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { buildDatasetTracker, openApp, reloadApp, tapButton, test } from './support/app';
+import { buildDatasetTracker, getCard, openApp, reloadApp, tapButton, test } from './support/app';
 import { startDrag } from './support/touch';
 
 async function dragFirstHandle(page, deltaY) {
@@ -8,6 +8,10 @@ async function dragFirstHandle(page, deltaY) {
   await page.clock.runFor(1000);
   await touch.moveBy(0, deltaY, 20);
   await page.clock.runFor(500);
+  return touch;
+}
+
+async function releaseAndWaitForWrite(page, touch) {
   const initialByteCount = await page.evaluate(() => globalThis.devControls.getWrittenByteCount());
   await touch.release();
   await page.waitForFunction(
@@ -20,7 +24,7 @@ test('a drag of over a second reorders the cards and logs nothing', async ({ pag
   const trackers = ['Ferns', 'Oven', 'Bike'].map((name) => buildDatasetTracker(name));
   await openApp(page, { trackers, settings: { sortMode: 'manual' } });
 
-  await dragFirstHandle(page, 95);
+  await releaseAndWaitForWrite(page, await dragFirstHandle(page, 95));
   await reloadApp(page);
 
   await expect(page.getByTestId('tracker-card')).toHaveText([
@@ -35,8 +39,22 @@ test('a long list is dragged on the reorder screen', async ({ page }) => {
   await openApp(page, { trackers, settings: { sortMode: 'manual' } });
   await tapButton(page, 'Reorder trackers');
 
-  await dragFirstHandle(page, 70);
+  await releaseAndWaitForWrite(page, await dragFirstHandle(page, 70));
   await reloadApp(page);
 
   await expect(page.getByTestId('tracker-card').first()).toContainText('Chore 1');
+});
+
+test('a drag that fails to save is undone on the screen', async ({ page }) => {
+  const trackers = ['Ferns', 'Oven'].map((name) => buildDatasetTracker(name));
+  await openApp(page, { trackers, settings: { sortMode: 'manual' } });
+  await page.evaluate(() => globalThis.devControls.setStorageWriteFailing(true));
+  const getTop = async (name) => (await getCard(page, name).boundingBox()).y;
+
+  await (await dragFirstHandle(page, 95)).release();
+
+  await expect(page.getByText(/^Couldn't save/)).toBeVisible();
+  await expect
+    .poll(async () => (await getTop('Oven')) - (await getTop('Ferns')))
+    .toBeGreaterThan(50);
 });

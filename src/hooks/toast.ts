@@ -18,6 +18,8 @@ export const ERROR_MESSAGES: Record<ActionError, string> = {
   notFound: 'This has been deleted.',
   limitReached: 'The free plan has room for 3 active trackers.',
   premiumRequired: 'That choice is part of Premium.',
+  unreadableTracker:
+    "This tracker's details couldn't be read. Restore them, or edit and save it first.",
   recentlyLogged: 'You logged this less than a minute ago.',
 };
 

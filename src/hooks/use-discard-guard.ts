@@ -1,6 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
+import { useAppStore } from './use-app';
 import { useAppNavigation } from './use-app-navigation';
 import { useConfirm } from './use-confirm';
 
@@ -11,7 +12,14 @@ import { useConfirm } from './use-confirm';
 export function useDiscardGuard(hasChanges: boolean): () => void {
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirm();
+  const store = useAppStore();
   const isLifted = useRef(false);
+
+  useEffect(() => {
+    if (!hasChanges) return;
+    store.setState(({ draftCount }) => ({ draftCount: draftCount + 1 }));
+    return () => store.setState(({ draftCount }) => ({ draftCount: draftCount - 1 }));
+  }, [hasChanges, store]);
 
   usePreventRemove(hasChanges, async ({ data }) => {
     const shouldClose =

@@ -67,7 +67,9 @@ export function useLogTracker(): LogTracker {
   }
 
   function dismissHoldHint(): void {
-    if (!store.getState().settings.isHoldHintDismissed)
+    const { settings, unreadableKeys } = store.getState();
+    // While the stored settings may be unreadable, a write would replace them with the defaults.
+    if (!settings.isHoldHintDismissed && unreadableKeys.length === 0)
       void actions.updateSettings({ isHoldHintDismissed: true });
   }
 

@@ -7,7 +7,8 @@ import { selectSortedTrackers } from '@/store/selectors';
 import { reportResult } from './toast';
 import { useActions, useAppStore } from './use-app';
 
-export type MoveTracker = (tracker: Tracker, offset: number) => Promise<void>;
+/** Resolves to whether the new order was saved. */
+export type MoveTracker = (tracker: Tracker, offset: number) => Promise<boolean>;
 
 /**
  * Returns a function for manual sort that moves a tracker by `offset` positions among the active
@@ -22,10 +23,10 @@ export function useMoveTracker(category: Category | null): MoveTracker {
     );
     const targetIndex = trackers.findIndex(({ id }) => id === tracker.id) + offset;
     const target = trackers[targetIndex];
-    if (target && reportResult(await actions.moveTracker(tracker.id, target.id))) {
-      AccessibilityInfo.announceForAccessibility(
-        `Moved to position ${targetIndex + 1} of ${trackers.length}`,
-      );
-    }
+    if (!target || !reportResult(await actions.moveTracker(tracker.id, target.id))) return false;
+    AccessibilityInfo.announceForAccessibility(
+      `Moved to position ${targetIndex + 1} of ${trackers.length}`,
+    );
+    return true;
   };
 }

@@ -56,10 +56,6 @@ export function createTrackerDraftSchema(getNow: () => Timestamp): z.ZodType<Tra
     .refine((draft) => draft.reminderMode === 'off' || draft.reminderDays !== null, {
       path: ['reminderDays'],
       message: 'Enter a number of days',
-    })
-    .refine((draft) => draft.reminderMode === 'off' || draft.reminderTime !== null, {
-      path: ['reminderTime'],
-      message: 'Choose a time',
     });
 }
 

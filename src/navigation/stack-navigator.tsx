@@ -58,7 +58,13 @@ export function StackNavigator(): ReactNode {
         options={RISING_SCREEN}
       />
       <Stack.Screen name="TrackerDetail" getComponent={() => TrackerDetailScreen} />
-      <Stack.Screen name="EditEntry" getComponent={() => EditEntryScreen} options={SHEET_SCREEN} />
+      <Stack.Screen
+        name="EditEntry"
+        // Another entry gets a form of its own instead of new parameters for the open one.
+        getId={({ params }) => `${params.trackerId}/${params.entryId ?? 'new'}`}
+        getComponent={() => EditEntryScreen}
+        options={SHEET_SCREEN}
+      />
       <Stack.Screen
         name="ChooseTracker"
         getComponent={() => ChooseTrackerScreen}

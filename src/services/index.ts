@@ -13,8 +13,8 @@ import type { Widgets } from './widgets';
 
 export interface Clock {
   now(): Timestamp;
-  /** The operating system's current zone, which the JavaScript engine's `Date` can lag behind. */
-  getTimeZone(): string | null;
+  /** True if the phone's zone has changed since the engine started. Hermes keeps the old one. */
+  isTimeZoneStale(): boolean;
 }
 
 export interface Lifecycle {

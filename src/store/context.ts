@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createHistory } from '@/lib/history/history';
+import type { Settings } from '@/lib/model';
 import { hasPremium } from '@/lib/premium/entitlement';
 import { createTaskQueue } from '@/lib/task-queue';
 import type { Services } from '@/services';
@@ -28,6 +29,19 @@ export interface StoreContext {
   waitUntilIdle(): Promise<void>;
 }
 
+/** Returns the settings without the ignored keys that read again, so that new damage is reported. */
+async function pruneIgnoredKeys(
+  repository: Repository,
+  { settings, unreadableKeys }: StoredData,
+): Promise<Settings> {
+  const ignoredKeys = settings.ignoredKeys.filter((key) => unreadableKeys.includes(key));
+  if (ignoredKeys.length === settings.ignoredKeys.length) return settings;
+  const prunedSettings = { ...settings, ignoredKeys };
+  // A failed write is repeated at the next load.
+  await repository.saveSettings(prunedSettings).catch(() => undefined);
+  return prunedSettings;
+}
+
 export function createStoreContext(services: Services): StoreContext {
   const store = createStore<AppState>(() => createInitialState(services.clock.now()));
   const enqueueTask = createTaskQueue();
@@ -51,7 +65,10 @@ export function createStoreContext(services: Services): StoreContext {
   async function readState(): Promise<LoadedState> {
     const opened = await openRepository(services.storage);
     repository = opened.repository;
-    return convertToState(opened.data);
+    return convertToState({
+      ...opened.data,
+      settings: await pruneIgnoredKeys(repository, opened.data),
+    });
   }
 
   return {

@@ -1,5 +1,11 @@
 export type ActionError =
-  'invalid' | 'notFound' | 'writeFailed' | 'limitReached' | 'premiumRequired' | 'recentlyLogged';
+  | 'invalid'
+  | 'notFound'
+  | 'writeFailed'
+  | 'limitReached'
+  | 'premiumRequired'
+  | 'recentlyLogged'
+  | 'unreadableTracker';
 
 export type Result<Value = void, Error = ActionError> =
   { ok: true; value: Value } | { ok: false; error: Error };

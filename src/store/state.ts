@@ -30,6 +30,8 @@ export interface LoadedState {
 
 export interface AppState extends LoadedState, PremiumState, RecoveryState, ReminderState {
   today: DayNumber;
+  /** The open forms that have unsaved changes. */
+  draftCount: number;
 }
 
 export function createInitialState(now: Timestamp): AppState {
@@ -39,6 +41,7 @@ export function createInitialState(now: Timestamp): AppState {
     ...INITIAL_REMINDER_STATE,
     status: 'loading',
     today: getDayNumber(now),
+    draftCount: 0,
     trackers: new Map(),
     histories: new Map(),
     settings: DEFAULT_SETTINGS,

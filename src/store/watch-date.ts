@@ -6,7 +6,6 @@ import type { StoreContext } from './context';
 /** Keeps `today` current at local midnight, on foreground and after a time zone change. */
 export function watchDate({ services, store, waitUntilIdle }: StoreContext): Unsubscribe {
   const { clock, lifecycle } = services;
-  const launchTimeZone = clock.getTimeZone();
   let midnightTimer: ReturnType<typeof setTimeout> | undefined;
 
   function refreshToday(): void {
@@ -17,16 +16,28 @@ export function watchDate({ services, store, waitUntilIdle }: StoreContext): Uns
     midnightTimer = setTimeout(refreshToday, getTimestamp(today + 1) - now);
   }
 
-  const unsubscribe = lifecycle.onForeground(() => {
+  /** A reload would lose a draft, so it waits until no form has one. */
+  async function reloadIfTimeZoneIsStale(): Promise<void> {
+    await waitUntilIdle();
+    if (store.getState().draftCount === 0 && clock.isTimeZoneStale()) await lifecycle.reloadApp();
+  }
+
+  function refreshDate(): void {
     refreshToday();
-    // Hermes caches the time zone until its engine restarts.
-    if (clock.getTimeZone() !== launchTimeZone)
-      void waitUntilIdle().then(() => lifecycle.reloadApp());
-  });
-  refreshToday();
+    void reloadIfTimeZoneIsStale();
+  }
+
+  const subscriptions = [
+    lifecycle.onForeground(refreshDate),
+    store.subscribe((state, previous) => {
+      if (state.draftCount < previous.draftCount) void reloadIfTimeZoneIsStale();
+    }),
+  ];
+  // On Android a widget update can have started the engine long before the app was opened.
+  refreshDate();
 
   return () => {
     clearTimeout(midnightTimer);
-    unsubscribe();
+    subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 }

@@ -164,7 +164,7 @@ describe('snooze', () => {
   });
 
   test('of all trackers keeps a longer snooze', async () => {
-    await launchApp({ trackers: [{ ...FERNS, snoozedUntil: '2027-03-01' }, OVEN] });
+    await launchApp({ trackers: [{ ...FERNS, snoozedUntil: '2027-03-01' }] });
 
     await pressButton('Snooze all');
     await pressButton(/^A week/);

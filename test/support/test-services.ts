@@ -14,10 +14,9 @@ import { NOW, parseTime } from './time';
 /** Returns a fake of every service. The clock follows `Date`, which Jest's fake timers control. */
 export function createTestServices() {
   let idCount = 0;
-  const clock = {
-    now: () => Date.now(),
-    getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
-  };
+  const getTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const initialTimeZone = getTimeZone();
+  const clock = { now: () => Date.now(), isTimeZoneStale: () => getTimeZone() !== initialTimeZone };
   return {
     appearance: { setOverride: jest.fn(), setRootColor: jest.fn() },
     billing: new FakeBilling(),

@@ -72,7 +72,7 @@ export function DetailActions({ tracker, onLog }: { tracker: Tracker; onLog(): v
       )}
       {isSnoozeSheetOpen && (
         <SnoozeSheet
-          title="Snooze"
+          scope="single"
           trackers={[tracker]}
           onClose={() => setIsSnoozeSheetOpen(false)}
         />

@@ -20,11 +20,7 @@ export function SnoozeAllButton(): ReactNode {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <SnoozeSheet
-          title="Snooze all"
-          trackers={activeTrackers}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <SnoozeSheet scope="all" trackers={activeTrackers} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );

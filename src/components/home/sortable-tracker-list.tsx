@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -29,6 +29,15 @@ export function SortableTrackerList({
   const { haptics } = useServices();
 
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  // The grid keeps a dragged order until it is mounted anew, also if that order was not saved.
+  const [failureCount, setFailureCount] = useState(0);
+
+  async function saveMove(fromIndex: number, toIndex: number): Promise<void> {
+    if (fromIndex === toIndex) return;
+    const isSaved = await onMove(trackers[fromIndex]!, toIndex - fromIndex);
+    if (!isSaved) setFailureCount(failureCount + 1);
+  }
+
   return (
     <Animated.ScrollView
       ref={scrollRef}
@@ -37,6 +46,7 @@ export function SortableTrackerList({
     >
       {header}
       <Sortable.Grid
+        key={failureCount}
         customHandle
         data={trackers}
         rowGap={LAYOUT.cardGap}
@@ -50,9 +60,7 @@ export function SortableTrackerList({
         itemEntering={null}
         itemExiting={null}
         onDragStart={() => haptics.playSelection()}
-        onDragEnd={({ fromIndex, toIndex }) => {
-          if (fromIndex !== toIndex) void onMove(trackers[fromIndex]!, toIndex - fromIndex);
-        }}
+        onDragEnd={({ fromIndex, toIndex }) => void saveMove(fromIndex, toIndex)}
         renderItem={({ item }) => (
           <View style={styles.row}>
             <View style={styles.tracker}>{renderTracker(item)}</View>

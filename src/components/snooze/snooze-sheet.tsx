@@ -26,19 +26,20 @@ const PRESETS = [
 const DEFAULT_CUSTOM_DAY_COUNT = 14;
 
 interface SnoozeSheetProps {
-  title: string;
+  /** `all` is Home's "Snooze all", even if one tracker is active. */
+  scope: 'single' | 'all';
   trackers: readonly Tracker[];
   onClose(): void;
 }
 
-export function SnoozeSheet({ title, trackers, onClose }: SnoozeSheetProps): ReactNode {
+export function SnoozeSheet({ scope, trackers, onClose }: SnoozeSheetProps): ReactNode {
   const actions = useActions();
   const today = useToday();
   const formats = useDateFormats();
   const [customDay, setCustomDay] = useState<DayNumber | null>(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const snoozedTrackers = trackers.filter((tracker) => getSnoozeEndDay(tracker, today) !== null);
-  const isSingle = trackers.length === 1;
+  const isSingle = scope === 'single';
 
   async function saveSnooze(
     changedTrackers: readonly Tracker[],
@@ -70,7 +71,7 @@ export function SnoozeSheet({ title, trackers, onClose }: SnoozeSheetProps): Rea
 
   return (
     <Sheet
-      title={title}
+      title={isSingle ? 'Snooze' : 'Snooze all'}
       subtitle={isSingle ? trackers[0]!.name : formatCount(trackers.length, 'tracker')}
       onClose={onClose}
     >

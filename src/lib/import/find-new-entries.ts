@@ -24,7 +24,7 @@ class Counter {
 }
 
 /**
- * Drops the entries that repeat another in the same file: by id if they have one, else by time
+ * Drops the entries that repeat another in the same file: by id if they have one, else by second
  * and note. An entry without a time repeats any entry of its day, unless it adds a note.
  */
 function* findDistinctEntries(entries: readonly ImportedEntry[]): Job<ImportedEntry[]> {
@@ -40,7 +40,7 @@ function* findDistinctEntries(entries: readonly ImportedEntry[]): Job<ImportedEn
   yield* visitItems(rankedEntries, (entry) => {
     const note = entry.note ?? '';
     const dayKey = hasDateOnlyEntry ? `day ${getDayNumber(entry.occurredAt)} ` : '';
-    const timeKey = entry.hasTime ? `time ${entry.occurredAt} ` : dayKey;
+    const timeKey = entry.hasTime ? `second ${getSecond(entry.occurredAt)} ` : dayKey;
     const key = entry.id === null ? timeKey + note : `id ${entry.id}`;
     if (seenKeys.has(key)) return;
     seenKeys.add(key);

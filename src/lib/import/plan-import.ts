@@ -11,6 +11,8 @@ export interface PlannedTracker {
   /** The tracker to create, or the stored one that receives `entries`. */
   tracker: Tracker;
   isNew: boolean;
+  /** True if the stored tracker is a placeholder that the file's tracker of its id replaces. */
+  isRepaired: boolean;
   entries: ImportedEntry[];
   duplicateCount: number;
 }
@@ -28,7 +30,7 @@ export interface ImportSummary {
 
 export function* planImport(
   dataset: ImportDataset,
-  stored: TrackerData,
+  stored: TrackerData & { placeholderTrackerIds: readonly string[] },
   now: Timestamp,
   generateId: () => string,
 ): Job<ImportPlan> {
@@ -57,6 +59,7 @@ export function* planImport(
     return {
       tracker,
       isNew: matchedTrackers.length === 0,
+      isRepaired: fields.id !== undefined && stored.placeholderTrackerIds.includes(fields.id),
       entries: newEntries,
       duplicateCount: entries.length - newEntries.length,
     };
@@ -74,5 +77,5 @@ export function summarizePlan(plan: ImportPlan): ImportSummary {
 }
 
 export function hasChanges(plan: ImportPlan): boolean {
-  return plan.some(({ isNew, entries }) => isNew || entries.length > 0);
+  return plan.some(({ isNew, isRepaired, entries }) => isNew || isRepaired || entries.length > 0);
 }

@@ -1,5 +1,6 @@
 import { mapJobs, visitItems, type Job } from '../job';
 import { trackerSchema, type Timestamp, type Tracker } from '../model';
+import { DEFAULT_REMINDER_TIME } from '../reminders/schedule';
 import { formatNumber } from '../text';
 import { quoteText, readEntryTime, readName, readNote } from './cell-values';
 import {
@@ -62,7 +63,8 @@ function readTrackerFields(json: JsonObject, issues: IssueReporter): Partial<Tra
     else issues.reportChange(`The ${label} isn't valid and will be reset.`);
   }
   const hasReminder = (fields.reminderMode ?? 'off') !== 'off';
-  if (hasReminder && !(fields.reminderDays && fields.reminderTime)) {
+  if (hasReminder) fields.reminderTime ??= DEFAULT_REMINDER_TIME;
+  if (hasReminder && !fields.reminderDays) {
     issues.reportChange('The reminder is incomplete and will be turned off.');
     fields.reminderMode = 'off';
   }

@@ -10,8 +10,7 @@ const CHECKED_PATTERN = /^(?:YES_MANUAL|2(?:[.,]0+)?)$/i;
 /** `YES_AUTO` and 1 are days that Loop filled in from the habit's frequency. */
 const UNCHECKED_PATTERN = /^(?:YES_AUTO|NO|SKIP|UNKNOWN|(?:-1|0|1|3)(?:[.,]0+)?)?$/i;
 const LOOP_WORD_PATTERN = /^YES_(?:MANUAL|AUTO)$/i;
-/** A hand-made grid of 0 and 1 has neither, and its 1 would mean the opposite of Loop's. */
-const LOOP_NUMBER_PATTERN = /^(?:-1|2)(?:[.,]0+)?$/;
+const LOOP_UNKNOWN_PATTERN = /^-1(?:[.,]0+)?$/;
 const SAMPLE_ROW_COUNT = 1000;
 
 /**
@@ -26,13 +25,15 @@ export function isLoopTable(
   const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
   const hasCell = (pattern: RegExp): boolean =>
     sampleRows.some(({ cells }) => cells.some((cell) => pattern.test(cell)));
+  // A hand-made table of counts has no -1 and no trailing comma, and its 1 is not Loop's.
+  const hasTrailingComma = header.cells.at(-1) === '';
   function isTextColumn(columnIndex: number): boolean {
     const values = sampleRows.map((row) => getCell(row, columnIndex)).filter(Boolean);
     return values.filter((value) => Number.isNaN(Number(value))).length > values.length / 2;
   }
   return (
     hasCell(LOOP_WORD_PATTERN) ||
-    (hasCell(LOOP_NUMBER_PATTERN) &&
+    ((hasCell(LOOP_UNKNOWN_PATTERN) || (hasTrailingComma && hasCell(CHECKED_PATTERN))) &&
       header.cells.every((_, index) => index === dateIndex || !isTextColumn(index)))
   );
 }

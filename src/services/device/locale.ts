@@ -14,6 +14,9 @@ export function getDeviceLocaleSettings(): LocaleSettings {
   };
 }
 
+/** Call it when the engine starts. */
 export function createDeviceClock(): Clock {
-  return { now: () => Date.now(), getTimeZone: () => getCalendars()[0].timeZone };
+  const getTimeZone = (): string | null => getCalendars()[0].timeZone;
+  const initialTimeZone = getTimeZone();
+  return { now: () => Date.now(), isTimeZoneStale: () => getTimeZone() !== initialTimeZone };
 }

@@ -20,8 +20,8 @@ async function findMissingTrackers(
   const content = await files.recoveryDirectory.readFile(getCopyFileName(copy));
   const dataset = runJob(readCopyContent(content));
   return runJob(planImport(dataset, state, clock.now(), generateId)).flatMap(
-    ({ tracker, isNew, entries }, index) =>
-      isNew || entries.length > 0 || state.placeholderTrackerIds.includes(tracker.id)
+    ({ tracker, isNew, isRepaired, entries }, index) =>
+      isNew || isRepaired || entries.length > 0
         ? {
             tracker: { ...tracker, ...dataset.trackers[index]!.fields },
             entryCount: entries.length,

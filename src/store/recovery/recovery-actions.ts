@@ -5,8 +5,8 @@ import type { StoreContext } from '../context';
 import { parseKey } from '../persistence/keys';
 import type { Repository } from '../persistence/repository';
 import { createFailure, SUCCESS, type Result } from '../result';
-import { commitTrackers } from '../tracker-actions';
 import { commitPlan } from '../transfer/commit-plan';
+import { repairPlaceholders } from '../transfer/repair-placeholders';
 import { createCheckpoint, runJobInSlices } from '../transfer/time-slices';
 import {
   getCopyFileName,
@@ -38,28 +38,20 @@ export function createRecoveryActions(context: StoreContext): RecoveryActions {
     return SUCCESS;
   }
 
-  /** Replaces placeholder records, and stops reporting the keys of the restored trackers. */
-  async function repairTrackers(repository: Repository, dataset: ImportDataset): Promise<void> {
-    const state = store.getState();
-    const fieldsById = new Map(dataset.trackers.map(({ fields }) => [fields.id, fields]));
-    const repairedTrackers = state.placeholderTrackerIds.flatMap((id) => {
-      const [placeholder, fields] = [state.trackers.get(id), fieldsById.get(id)];
-      return placeholder && fields ? { ...placeholder, ...fields } : [];
-    });
-    await commitTrackers(context, repository, repairedTrackers);
-
-    const isRestoredKey = (key: string): boolean => fieldsById.has(parseKey(key)?.id ?? '');
-    const restoredKeys = state.unreadableKeys.filter(isRestoredKey);
-    const unreadableKeys = state.unreadableKeys.filter((key) => !isRestoredKey(key));
+  /** Stops reporting the unreadable shards of the trackers in `dataset`. */
+  async function ignoreRestoredKeys(repository: Repository, dataset: ImportDataset): Promise<void> {
+    const { settings: savedSettings, unreadableKeys } = store.getState();
+    const restoredIds = new Set(dataset.trackers.map(({ fields }) => fields.id));
+    const restoredKeys = unreadableKeys.filter((key) => restoredIds.has(parseKey(key)?.id));
+    if (restoredKeys.length === 0) return;
     const settings = {
-      ...state.settings,
-      ignoredKeys: [...state.settings.ignoredKeys, ...restoredKeys],
+      ...savedSettings,
+      ignoredKeys: [...savedSettings.ignoredKeys, ...restoredKeys],
     };
-    if (restoredKeys.length > 0) await repository.saveSettings(settings);
+    await repository.saveSettings(settings);
     store.setState({
       settings,
-      unreadableKeys,
-      placeholderTrackerIds: state.placeholderTrackerIds.filter((id) => !fieldsById.has(id)),
+      unreadableKeys: unreadableKeys.filter((key) => !restoredKeys.includes(key)),
     });
   }
 
@@ -84,7 +76,8 @@ export function createRecoveryActions(context: StoreContext): RecoveryActions {
           await runJobInSlices(planJob, checkpoint),
           checkpoint,
         );
-        await repairTrackers(repository, dataset);
+        await repairPlaceholders(context, repository, dataset);
+        await ignoreRestoredKeys(repository, dataset);
         await setCopyStatus(directory, keptCopy, 'latest');
         return closeOffer();
       }),

@@ -7,8 +7,10 @@ import type { Unsubscribe } from '@/services/subscription';
 
 import type { StoreContext } from '../context';
 import { selectCanSync } from '../selectors';
-import { findRecoveryState } from './find-recovery-state';
 import { getCopyFileName, listCopies } from './recovery-copies';
+
+/** Exists from a change until the next copy, so that a crash in between leaves no copy stale. */
+const CHANGE_MARKER_FILE_NAME = 'changed';
 
 /** Writes the new copy before it deletes the earlier one, so one always exists. */
 async function writeRecoveryFile(
@@ -18,7 +20,8 @@ async function writeRecoveryFile(
 ): Promise<void> {
   const directory = files.recoveryDirectory;
   const earlierCopies = await listCopies(directory, 'latest');
-  if (!isChanged && (earlierCopies.length > 0 || data.trackers.size === 0)) return;
+  const hasMarker = (await directory.listFiles()).includes(CHANGE_MARKER_FILE_NAME);
+  if (!isChanged && !hasMarker && (earlierCopies.length > 0 || data.trackers.size === 0)) return;
   if (data.trackers.size > 0) {
     // Later than every earlier copy, also after the clock was set back.
     const savedAt = Math.max(clock.now(), (earlierCopies[0]?.savedAt ?? 0) + 1);
@@ -27,6 +30,7 @@ async function writeRecoveryFile(
     await directory.writeFile(getCopyFileName({ status: 'latest', savedAt }), content);
   }
   for (const copy of earlierCopies) await directory.deleteFile(getCopyFileName(copy));
+  if (hasMarker) await directory.deleteFile(CHANGE_MARKER_FILE_NAME);
 }
 
 /** Replaces the recovery copy when the app goes to the background after a change. */
@@ -47,14 +51,13 @@ export function watchRecoveryCopy({ services, store, waitUntilIdle }: StoreConte
   const unsubscribeFromStore = store.subscribe((state, previous) => {
     if (previous.status !== 'ready' || state.status !== 'ready') return;
     if (state.trackers === previous.trackers && state.histories === previous.histories) return;
+    if (!hasUnsavedChange)
+      services.files.recoveryDirectory
+        .writeFile(CHANGE_MARKER_FILE_NAME, '')
+        .catch(() => undefined);
     hasUnsavedChange = true;
-    if (selectCanSync(previous) && state.unreadableKeys.length > 0) {
-      // The read after a failed write found unreadable data.
-      void findRecoveryState(services, state).then(store.setState);
-    } else if (state.trackers.size === 0 && previous.trackers.size > 0) {
-      // Without waiting for the background: after a crash, this would look like data loss.
-      void requestWrite();
-    }
+    // Without waiting for the background: after a crash, this would look like data loss.
+    if (state.trackers.size === 0 && previous.trackers.size > 0) void requestWrite();
   });
   const unsubscribeFromLifecycle = services.lifecycle.onBackground(() => void requestWrite());
 

@@ -31,10 +31,10 @@ export function createReminderActions(context: StoreContext): ReminderActions {
         const updatedAt = services.clock.now();
         const today = getDayNumber(updatedAt);
         const endDay = getSnoozeEndDay(tracker, today) ?? today + 1;
-        await commitTrackers(context, repository, [
+        const result = await commitTrackers(context, repository, [
           { ...tracker, snoozedUntil: formatIsoDate(endDay), updatedAt },
         ]);
-        return createSuccess(endDay);
+        return result.ok ? createSuccess(endDay) : result;
       }),
   };
 }

@@ -20,6 +20,7 @@ import { createFailure, createSuccess, SUCCESS, type Result } from '../result';
 import { selectActiveTrackers } from '../selectors';
 import type { AppState } from '../state';
 import { commitPlan } from './commit-plan';
+import { repairPlaceholders } from './repair-placeholders';
 import { createCheckpoint, runJobInSlices, type ProgressOptions } from './time-slices';
 
 export interface ImportPreview extends Reading {
@@ -115,6 +116,7 @@ export function createTransferActions(context: StoreContext): TransferActions {
           getActiveIndexes(fullPlan, selectActiveSlotCount(state), activeIndexes),
         );
         await commitPlan(context, repository, plan, checkpoint);
+        await repairPlaceholders(context, repository, dataset);
         return createSuccess(summarizePlan(plan));
       }),
   };

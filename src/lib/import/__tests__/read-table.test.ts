@@ -120,12 +120,13 @@ describe('other apps', () => {
     expect(issues[0].message).toBe("“30000” for “Pages” isn't a checkmark.");
   });
 
-  test.each(['Date,Sweep,Mop\n2026-01-10,1,0', 'Date,Aufgabe,Anzahl\n2026-01-10,Saugen,2'])(
-    'the table %j is not taken for a Loop export',
-    (content) => {
-      expect(readContent(content).kind).toBe('columns');
-    },
-  );
+  test.each([
+    'Date,Sweep,Mop\n2026-01-10,1,0',
+    'Date,Cups\n2026-01-10,1\n2026-01-11,2',
+    'Date,Aufgabe,Anzahl\n2026-01-10,Saugen,2',
+  ])('the table %j is not taken for a Loop export', (content) => {
+    expect(readContent(content).kind).toBe('columns');
+  });
 
   test('HabitBull gives the rows whose value is above 0', () => {
     const content = `HabitName,HabitDescription,HabitCategory,CalendarDate,Value,CommentText

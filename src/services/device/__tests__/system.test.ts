@@ -1,3 +1,4 @@
+import { getCalendars } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { Appearance, AppState } from 'react-native';
 
@@ -7,7 +8,9 @@ import { createDeviceClock, getDeviceLocaleSettings } from '../locale';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-localization', () => ({
-  getCalendars: () => [{ uses24hourClock: true, firstWeekday: 2, timeZone: 'Europe/Berlin' }],
+  getCalendars: jest.fn(() => [
+    { uses24hourClock: true, firstWeekday: 2, timeZone: 'Europe/Berlin' },
+  ]),
   getLocales: () => [{ languageTag: 'de-DE' }],
 }));
 
@@ -19,8 +22,13 @@ test("expo-localization's Monday is weekday 1", () => {
   });
 });
 
-test('the time zone comes from the operating system', () => {
-  expect(createDeviceClock().getTimeZone()).toBe('Europe/Berlin');
+test("the time zone is stale once the operating system's has changed", () => {
+  const clock = createDeviceClock();
+  const wasStale = clock.isTimeZoneStale();
+
+  getCalendars.mockReturnValueOnce([{ timeZone: 'America/New_York' }]);
+
+  expect([wasStale, clock.isTimeZoneStale()]).toEqual([false, true]);
 });
 
 test.each([

@@ -30,7 +30,10 @@ async function startWithOffer() {
   return { app, copy: app.getState().restoreOffer.copy };
 }
 
-const getCopies = ({ services }) => [...services.files.recoveryFiles.values()];
+const getCopies = ({ services }) =>
+  [...services.files.recoveryFiles]
+    .filter(([fileName]) => fileName.endsWith('.json'))
+    .map(([, content]) => content);
 const getNames = (app) => listTrackers(app).map(({ name }) => name);
 
 describe('writing', () => {
@@ -38,6 +41,16 @@ describe('writing', () => {
     const app = await startWithCopy();
 
     await app.actions.deleteTracker('mop');
+    await enterBackground(app);
+
+    expect(getCopies(app).map((copy) => JSON.parse(copy).trackers.length)).toEqual([3]);
+  });
+
+  test('a change before a crash reaches the copy at the next backgrounding', async () => {
+    const crashedApp = await startWithCopy();
+    await crashedApp.actions.deleteTracker('mop');
+    const app = await crashedApp.restart();
+
     await enterBackground(app);
 
     expect(getCopies(app).map((copy) => JSON.parse(copy).trackers.length)).toEqual([3]);
@@ -136,13 +149,15 @@ describe('restoring', () => {
     expect(app.services.storage.values.get(key)).toBe('{damaged');
   });
 
-  test('data that a failed write finds unreadable opens the offer', async () => {
+  test('data that a failed write finds unreadable is offered on a retry, not over a form', async () => {
     const app = await startWithCopy();
     app.services.storage.values.set('awhile:v1:entries:mop:0', '{damaged');
     app.services.storage.failWriteAfter(0);
 
     await app.actions.logEntry('dust');
     await flushTasks();
+    expect(app.getState().isRestoreOfferOpen).toBe(false);
+    await app.actions.loadData();
 
     expect(app.getState().restoreOffer.trackers).toMatchObject([{ entryCount: 2 }]);
   });
