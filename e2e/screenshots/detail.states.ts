@@ -1,5 +1,6 @@
 import { buildDatasetTracker, getCard, openApp, tapButton } from '../support/app';
 import { captureState, scrollToTop } from '../support/screenshots';
+import { holdElement } from '../support/touch';
 
 async function openDetail(page, fields) {
   const tracker = buildDatasetTracker('Water ferns', {
@@ -65,6 +66,17 @@ captureState('detail-long-name-and-count', (page) =>
     daysAgo: [18_000, 15_400, 12_345],
   }),
 );
+
+captureState('detail-not-found', async (page) => {
+  await openDetail(page, { daysAgo: [5] });
+  // The failed write makes the app read storage again, where the tracker is gone.
+  await page.evaluate(async () => {
+    await globalThis.devControls.loadDataset({ trackers: [] });
+    globalThis.devControls.setStorageWriteFailing(true);
+  });
+  await holdElement(page.getByTestId('hold-to-log'));
+  await page.getByText('Tracker not found').waitFor();
+});
 
 captureState('entry-new', openNewEntry);
 captureState('entry-existing', openSavedEntry);

@@ -69,6 +69,7 @@ captureState('settings-exporting', async (page) => {
 captureState('restore-offer', async (page) => {
   await openApp(page, { scenario: 'household' });
   await loseStoredData(page);
+  await getButton(page, 'Not now').waitFor();
 });
 captureState('settings-recovery-copy', async (page) => {
   await openApp(page, { scenario: 'household' });

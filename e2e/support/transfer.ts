@@ -30,7 +30,8 @@ export async function loseStoredData(page) {
     Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
     document.dispatchEvent(new Event('visibilitychange'));
     let keys = [];
-    while (!keys.some((key) => key.startsWith('recovery-file:'))) keys = await storage.getAllKeys();
+    while (!keys.some((key) => key.startsWith('recovery-file:latest-')))
+      keys = await storage.getAllKeys();
     await storage.multiRemove(keys.filter((key) => key.startsWith('awhile:')));
   });
   await reloadApp(page);

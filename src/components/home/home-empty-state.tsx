@@ -12,7 +12,7 @@ import { UnreadableDataBanner } from '../launch/unreadable-data-banner';
 import { CardStackIllustration } from './card-stack-illustration';
 import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from './floating-add-button';
 
-/** On a shorter screen, the illustration and the floating button would hide the other buttons. */
+/** On a shorter screen, the illustration would push the buttons out of view. */
 const MIN_SPACIOUS_HEIGHT = 660;
 
 export function HomeEmptyState(): ReactNode {
@@ -41,7 +41,7 @@ export function HomeEmptyState(): ReactNode {
           style={styles.importButton}
         />
       </ScrollView>
-      {isSpacious && <FloatingAddButton />}
+      <FloatingAddButton />
     </>
   );
 }
