@@ -5,7 +5,7 @@ import { formatIsoDate, getDayNumber } from './days';
 import { FORMULA_PATTERN } from './formula-escape';
 import { mapJobs, visitItems, type Job } from './job';
 import type { Entry, Timestamp, Tracker } from './model';
-import type { TrackerData } from './tracker-data';
+import { getHistory, type TrackerData } from './tracker-data';
 
 export type ExportFormat = 'csv' | 'json';
 
@@ -74,7 +74,7 @@ export function* createExportFile(
 ): Job<ExportFile> {
   const fileName = `awhile-${formatIsoDate(getDayNumber(now))}.${format}`;
   const trackers = [...data.trackers.values()].sort((a, b) => a.sortIndex - b.sortIndex);
-  const getEntries = ({ id }: Tracker): readonly Entry[] => data.histories.get(id)?.entries ?? [];
+  const getEntries = ({ id }: Tracker): readonly Entry[] => getHistory(data.histories, id).entries;
 
   if (format === 'csv') {
     const rows = yield* mapJobs(trackers, (tracker) => formatCsvRows(tracker, getEntries(tracker)));

@@ -7,8 +7,9 @@ import {
 } from './calendar/periods';
 import { getTimestamp, type DayNumber } from './days';
 import { formatFrequency } from './history/captions';
-import { EMPTY_HISTORY, findEntryIndex, type History } from './history/history';
+import { findEntryIndex, type History } from './history/history';
 import type { Timestamp, Tracker } from './model';
+import { getHistory } from './tracker-data';
 
 const RECENT_DAY_COUNT = 30;
 const MONTH_COUNT = 12;
@@ -69,7 +70,7 @@ export function getOverviewTrackers(
   startTime: Timestamp,
 ): Tracker[] {
   const hasRecentEntry = (tracker: Tracker): boolean => {
-    const { entries } = histories.get(tracker.id) ?? EMPTY_HISTORY;
+    const { entries } = getHistory(histories, tracker.id);
     return findEntryIndex(entries, startTime) < entries.length;
   };
   return [

@@ -1,7 +1,8 @@
 import type { DayNumber } from './days';
 import { getDue } from './history/due';
-import { EMPTY_HISTORY, type History } from './history/history';
+import type { History } from './history/history';
 import type { SortMode, Tracker } from './model';
+import { getHistory } from './tracker-data';
 
 /** Compared element by element, ascending. */
 type SortKey = readonly [group: number, value: number];
@@ -42,7 +43,7 @@ export function sortTrackers(
   return trackers
     .map((tracker) => ({
       tracker,
-      key: getSortKey(sortMode, tracker, histories.get(tracker.id) ?? EMPTY_HISTORY, today),
+      key: getSortKey(sortMode, tracker, getHistory(histories, tracker.id), today),
     }))
     .sort(
       (a, b) =>

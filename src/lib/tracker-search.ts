@@ -3,6 +3,7 @@ import type { Category } from '@/constants/categories';
 import type { History } from './history/history';
 import type { Tracker } from './model';
 import { createTextMatcher } from './text';
+import { getHistory } from './tracker-data';
 
 export interface TrackerFilter {
   isArchive: boolean;
@@ -31,9 +32,9 @@ export function filterTrackers(
     )
     .flatMap((tracker): TrackerMatch[] => {
       if (!hasQuery || isMatch(tracker.name)) return [{ tracker }];
-      const matchingNote = histories
-        .get(tracker.id)
-        ?.entries.findLast(({ note }) => note !== null && isMatch(note))?.note;
+      const matchingNote = getHistory(histories, tracker.id).entries.findLast(
+        ({ note }) => note !== null && isMatch(note),
+      )?.note;
       return matchingNote ? [{ tracker, matchingNote }] : [];
     });
 }

@@ -1,12 +1,13 @@
-import { EMPTY_HISTORY, type History } from '@/lib/history/history';
+import type { History } from '@/lib/history/history';
 import type { Tracker } from '@/lib/model';
 import { canActivateTracker } from '@/lib/premium/gates';
+import { getHistory } from '@/lib/tracker-data';
 import { sortTrackers } from '@/lib/tracker-order';
 
 import type { AppState } from './state';
 
 export function selectHistory(state: AppState, trackerId: string): History {
-  return state.histories.get(trackerId) ?? EMPTY_HISTORY;
+  return getHistory(state.histories, trackerId);
 }
 
 export function selectActiveTrackers(state: Pick<AppState, 'trackers'>): Tracker[] {

@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '@/constants/layout';
 import { useAppState, useToday } from '@/hooks/use-app';
 import { useSortedTrackers } from '@/hooks/use-sorted-trackers';
-import { getDaysSince } from '@/lib/days';
 import { formatDaysSince } from '@/lib/history/captions';
+import { getDaysSinceLastEntry } from '@/lib/history/history';
 import type { Tracker } from '@/lib/model';
 import { createTextMatcher } from '@/lib/text';
+import { getHistory } from '@/lib/tracker-data';
 
 import { EmptyState } from '../base/empty-state';
 import { SearchField } from '../base/search-field';
@@ -30,8 +31,7 @@ export function TrackerChooser({ onChoose }: { onChoose(trackerId: string): void
   useEffect(() => listRef.current?.scrollToTop(), [query]);
 
   function formatCaption(trackerId: string): string {
-    const lastDay = histories.get(trackerId)?.lastDay ?? null;
-    return formatDaysSince(lastDay === null ? null : getDaysSince(lastDay, today));
+    return formatDaysSince(getDaysSinceLastEntry(getHistory(histories, trackerId), today));
   }
 
   return (

@@ -1,6 +1,7 @@
 import { getTimestamp, type DayNumber } from '../days';
 import { findEntryIndex } from '../history/history';
 import type { Entry, Tracker } from '../model';
+import { getHistory } from '../tracker-data';
 import type { CalendarData, DueTracker } from './calendar-data';
 
 type CardItem =
@@ -25,7 +26,7 @@ function getEntryItems(day: DayNumber, { trackers, histories }: CalendarData): C
   const endTime = getTimestamp(day + 1);
   return trackers
     .flatMap((tracker) => {
-      const entries = histories.get(tracker.id)?.entries ?? [];
+      const { entries } = getHistory(histories, tracker.id);
       return entries
         .slice(findEntryIndex(entries, startTime), findEntryIndex(entries, endTime))
         .map((entry) => ({

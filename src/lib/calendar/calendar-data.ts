@@ -1,7 +1,8 @@
 import type { DayNumber } from '../days';
 import { getDue, type Due } from '../history/due';
-import { EMPTY_HISTORY, type History } from '../history/history';
+import type { History } from '../history/history';
 import type { Tracker } from '../model';
+import { getHistory } from '../tracker-data';
 
 export interface DueTracker {
   tracker: Tracker;
@@ -26,7 +27,7 @@ export function createCalendarData(
   const dueTrackers = trackers
     .filter((tracker) => !tracker.archived)
     .flatMap((tracker) => {
-      const due = getDue(tracker, histories.get(tracker.id) ?? EMPTY_HISTORY, today);
+      const due = getDue(tracker, getHistory(histories, tracker.id), today);
       // An interval of 0 days predicts no date, but the end of a snooze is one.
       return due && (due.intervalDays > 0 || due.isSnoozed) ? [{ tracker, due }] : [];
     })

@@ -1,6 +1,7 @@
 import { getTimestamp } from '../days';
 import { findEntryIndex } from '../history/history';
 import type { Tracker } from '../model';
+import { getHistory } from '../tracker-data';
 import type { CalendarData } from './calendar-data';
 import { getMonthStartDay, type MonthNumber } from './periods';
 
@@ -32,7 +33,7 @@ export function getDaySummaries(
   const dayEndTimes = summaries.map((_, dayIndex) => getTimestamp(startDay + dayIndex + 1));
 
   for (const tracker of trackers) {
-    const entries = histories.get(tracker.id)?.entries ?? [];
+    const { entries } = getHistory(histories, tracker.id);
     const endIndex = findEntryIndex(entries, dayEndTimes.at(-1)!);
     let dayIndex = 0;
     for (let index = findEntryIndex(entries, startTime); index < endIndex; index += 1) {

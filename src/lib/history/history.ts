@@ -1,4 +1,4 @@
-import { getDayNumber, type DayNumber } from '../days';
+import { getDayNumber, getDaysSince, type DayNumber } from '../days';
 import type { Entry, Timestamp } from '../model';
 import { getIntervalRange, getIntervals, getMedian, type IntervalRange } from './intervals';
 
@@ -51,6 +51,11 @@ export function createHistory(entries: readonly Entry[]): History {
   return summarizeEntries(
     isSorted ? entries : [...entries].sort((a, b) => a.occurredAt - b.occurredAt),
   );
+}
+
+/** Returns the days since the last entry of `history`, or `null` if it has no entry. */
+export function getDaysSinceLastEntry({ lastDay }: History, today: DayNumber): number | null {
+  return lastDay === null ? null : getDaysSince(lastDay, today);
 }
 
 /** Returns the index of the first of the sorted `entries` at or after `timestamp`. */

@@ -1,5 +1,5 @@
 import type { DateFormats } from '../date-formats';
-import { getDaysSince, isImplausibleDay, type DayNumber } from '../days';
+import { isImplausibleDay, type DayNumber } from '../days';
 import {
   formatDueInterval,
   formatDueStatus,
@@ -7,7 +7,7 @@ import {
   formatSnoozeEnd,
 } from './captions';
 import { getDue, getSnoozeEndDay, type DueFields } from './due';
-import type { History } from './history';
+import { getDaysSinceLastEntry, type History } from './history';
 import { getProgress, type Progress } from './progress';
 
 /** What a tracker's card and ring show today. */
@@ -30,7 +30,7 @@ export function getTrackerStatus(
   const { lastDay, entries } = history;
   const due = getDue(tracker, history, today);
   const snoozeEndDay = getSnoozeEndDay(tracker, today);
-  const daysSince = lastDay === null ? null : getDaysSince(lastDay, today);
+  const daysSince = getDaysSinceLastEntry(history, today);
   const common = {
     daysSince,
     isLastDayImplausible: lastDay !== null && isImplausibleDay(lastDay, today),

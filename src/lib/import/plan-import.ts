@@ -1,6 +1,6 @@
 import { mapJobs, type Job } from '../job';
 import { buildTracker, type Timestamp, type Tracker } from '../model';
-import type { TrackerData } from '../tracker-data';
+import { getHistory, type TrackerData } from '../tracker-data';
 import { getNextSortIndex } from '../tracker-order';
 import type { ImportDataset, ImportedEntry } from './dataset';
 import { findNewEntries } from './find-new-entries';
@@ -44,7 +44,7 @@ export function* planImport(
   return yield* mapJobs(dataset.trackers, function* ({ fields, entries }, index) {
     const matchedTrackers = matches[index]!;
     const storedEntries = matchedTrackers.flatMap(
-      ({ id }) => stored.histories.get(id)?.entries ?? [],
+      ({ id }) => getHistory(stored.histories, id).entries,
     );
     const newEntries = yield* findNewEntries(entries, storedEntries);
     const tracker =

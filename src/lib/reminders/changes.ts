@@ -1,13 +1,8 @@
 import { getDayNumber } from '../days';
 import { getSnoozeEndDay } from '../history/due';
-import { EMPTY_HISTORY } from '../history/history';
 import type { Timestamp, Tracker } from '../model';
-import {
-  buildRequest,
-  type ReminderRequest,
-  type ScheduledReminder,
-  type TrackerData,
-} from './requests';
+import { getHistory, type TrackerData } from '../tracker-data';
+import { buildRequest, type ReminderRequest, type ScheduledReminder } from './requests';
 import { getReminderTimes, hasActiveReminder } from './schedule';
 
 interface RequestDifference {
@@ -42,7 +37,7 @@ export function isObsolete(
 ): boolean {
   const tracker = trackers.get(trackerId);
   if (!tracker || !hasActiveReminder(tracker)) return true;
-  const history = histories.get(trackerId) ?? EMPTY_HISTORY;
+  const history = getHistory(histories, trackerId);
   const fireDay = getDayNumber(fireAt);
   return (
     (history.lastDay !== null && history.lastDay >= fireDay) ||
@@ -63,7 +58,7 @@ export function isAwaitingDelivery(
   const { trackerId, fireAt } = reminder;
   const tracker = data.trackers.get(trackerId);
   if (!tracker || fireAt > now || getDayNumber(fireAt) !== getDayNumber(now)) return false;
-  const history = data.histories.get(trackerId) ?? EMPTY_HISTORY;
+  const history = getHistory(data.histories, trackerId);
   const [expectedFireAt] = getReminderTimes(tracker, history, fireAt - 1, 1);
   return expectedFireAt === fireAt && !isObsolete(reminder, data);
 }

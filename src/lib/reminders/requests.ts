@@ -1,7 +1,8 @@
 import { getDayNumber, getDaysSince } from '../days';
-import { EMPTY_HISTORY, type History } from '../history/history';
+import type { History } from '../history/history';
 import type { Timestamp, Tracker } from '../model';
 import { formatDayCount } from '../text';
+import { getHistory, type TrackerData } from '../tracker-data';
 import { getReminderTimes, hasActiveReminder } from './schedule';
 
 /** iOS keeps 64 pending requests and drops the rest. */
@@ -16,11 +17,6 @@ export interface ReminderRequest {
 /** A request that the operating system holds, pending or delivered. */
 export interface ScheduledReminder extends ReminderRequest {
   id: string;
-}
-
-export interface TrackerData {
-  trackers: ReadonlyMap<string, Tracker>;
-  histories: ReadonlyMap<string, History>;
 }
 
 interface Occurrence {
@@ -51,7 +47,7 @@ export function getExpectedRequests(
   now: Timestamp,
 ): ReminderRequest[] {
   function getOccurrences(tracker: Tracker, maxCount: number): Occurrence[] {
-    const history = histories.get(tracker.id) ?? EMPTY_HISTORY;
+    const history = getHistory(histories, tracker.id);
     const fireTimes = getReminderTimes(tracker, history, now, maxCount);
     return fireTimes.map((fireAt) => ({ tracker, history, fireAt }));
   }

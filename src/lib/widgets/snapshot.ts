@@ -1,7 +1,7 @@
 import type { ThemeId } from '@/constants/themes';
 
-import { getDaysSince, type DayNumber } from '../days';
-import type { History } from '../history/history';
+import type { DayNumber } from '../days';
+import { getDaysSinceLastEntry, type History } from '../history/history';
 import type { Tracker } from '../model';
 
 /** All that a widget knows about a tracker. It holds no notes. */
@@ -30,16 +30,16 @@ export interface WidgetData {
 
 export function createWidgetTracker(
   { id, name, icon, color }: Tracker,
-  { entries, lastDay }: History,
+  history: History,
   today: DayNumber,
 ): WidgetTracker {
-  const lastEntry = entries.at(-1);
+  const lastEntry = history.entries.at(-1);
   return {
     trackerId: id,
     name,
     icon,
     color,
     lastOccurredAt: lastEntry ? new Date(lastEntry.occurredAt).toISOString() : null,
-    daysSince: lastDay === null ? null : getDaysSince(lastDay, today),
+    daysSince: getDaysSinceLastEntry(history, today),
   };
 }

@@ -2,6 +2,7 @@ import { createHistory } from '@/lib/history/history';
 import { summarizePlan, type ImportPlan } from '@/lib/import/plan-import';
 import { BATCH_SIZE } from '@/lib/job';
 import type { Entry } from '@/lib/model';
+import { getHistory } from '@/lib/tracker-data';
 
 import type { StoreContext } from '../context';
 import type { Repository } from '../persistence/repository';
@@ -27,7 +28,7 @@ export async function commitPlan(
     }
     // Stored oldest first, entries need no sort at launch.
     const sortedEntries = [...entries].sort((a, b) => a.occurredAt - b.occurredAt);
-    const allEntries = [...(histories.get(tracker.id)?.entries ?? [])];
+    const allEntries = [...getHistory(histories, tracker.id).entries];
     for (let offset = 0; offset < sortedEntries.length; offset += BATCH_SIZE) {
       const batch = sortedEntries
         .slice(offset, offset + BATCH_SIZE)
