@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
+import { FREE_TRACKER_LIMIT } from '@/constants/limits';
 import type { ActionError, Result } from '@/store/result';
 
 const TOAST_DURATION_MS = 3500;
@@ -16,7 +17,7 @@ export const ERROR_MESSAGES: Record<ActionError, string> = {
   writeFailed: "Couldn't save. Check that your phone has free space, then try again.",
   invalid: "Couldn't save. Check the details and try again.",
   notFound: 'This has been deleted.',
-  limitReached: 'The free plan has room for 3 active trackers.',
+  limitReached: `The free plan has room for ${FREE_TRACKER_LIMIT} active trackers.`,
   premiumRequired: 'That choice is part of Premium.',
   unreadableTracker:
     "This tracker's details couldn't be read. Restore them, or edit and save it first.",

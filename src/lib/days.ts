@@ -13,6 +13,8 @@ export interface TimeOfDay {
   minutes: number;
 }
 
+export const NOON: TimeOfDay = { hours: 12, minutes: 0 };
+
 /** 1970-01-01 was a Thursday. */
 const EPOCH_WEEKDAY = 4;
 

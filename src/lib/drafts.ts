@@ -82,3 +82,8 @@ export function getTrackerDraft(tracker: Tracker): TrackerDraft {
     lastDoneAt: null,
   };
 }
+
+/** Returns `reminderDays`, or `null` if it is out of range. */
+export function getValidReminderDays(reminderDays: number | null): number | null {
+  return trackerSchema.shape.reminderDays.catch(null).parse(reminderDays);
+}

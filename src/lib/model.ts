@@ -7,6 +7,8 @@ import { THEME_IDS } from '@/constants/themes';
 import { DEFAULT_TRACKER_COLOR } from '@/constants/tracker-colors';
 import { DEFAULT_TRACKER_ICON } from '@/constants/tracker-icons';
 
+import { formatNumber } from './text';
+
 /** Milliseconds since 1970-01-01T00:00Z. */
 export type Timestamp = number;
 
@@ -14,7 +16,7 @@ const timestampSchema = z.number().int();
 /** A local calendar date, `YYYY-MM-DD`. */
 const isoDateSchema = z.string().date();
 
-const REMINDER_DAYS_MESSAGE = 'Choose from 1 to 3,650 days';
+const REMINDER_DAYS_MESSAGE = `Choose from 1 to ${formatNumber(MAX_REMINDER_DAYS)} days`;
 
 /** Field rules for forms, store actions and stored values. The messages are shown in forms. */
 export const trackerSchema = z.object({

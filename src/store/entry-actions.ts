@@ -1,7 +1,7 @@
 import { getDayNumber } from '@/lib/days';
 import { createEntryDraftSchema, type EntryDraft } from '@/lib/drafts';
 import { findEntry, insertEntry, removeEntry, type History } from '@/lib/history/history';
-import { hasRecentLog } from '@/lib/history/repeat-guard';
+import { getPastEntryCreatedAt, hasRecentLog } from '@/lib/history/repeat-guard';
 import type { Entry } from '@/lib/model';
 
 import type { StoreContext } from './context';
@@ -60,8 +60,7 @@ export function createEntryActions({ services, store, runAction }: StoreContext)
         const parsed = draftSchema.safeParse(draft);
         if (!parsed.success) return createFailure('invalid');
         const { occurredAt, note } = parsed.data;
-        // `createdAt` stays after `occurredAt`, because equal values identify a log.
-        const createdAt = Math.max(clock.now(), occurredAt + 1);
+        const createdAt = getPastEntryCreatedAt(occurredAt, clock.now());
         return commitNewEntry(repository, { trackerId, occurredAt, note: note || null, createdAt });
       }),
 

@@ -6,13 +6,13 @@ import {
   getDayNumber,
   getTimeOfDay,
   getTimestamp,
+  NOON,
   TRANSITION_FREE_DAY,
   type DayNumber,
   type TimeOfDay,
 } from '@/lib/days';
 import type { DatePickerProps } from '@/services/date-picker';
 
-const NOON: TimeOfDay = { hours: 12, minutes: 0 };
 const END_OF_DAY: TimeOfDay = { hours: 23, minutes: 59 };
 
 function ThemedPicker(props: Omit<DatePickerProps, 'colorScheme' | 'accentColor'>): ReactNode {

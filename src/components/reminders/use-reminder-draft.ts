@@ -3,8 +3,8 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import { useActions, useToday } from '@/hooks/use-app';
 import { formatIsoDate, type DayNumber, type TimeOfDay } from '@/lib/days';
-import type { TrackerDraft } from '@/lib/drafts';
-import { trackerSchema, type ReminderMode, type Tracker } from '@/lib/model';
+import { getValidReminderDays, type TrackerDraft } from '@/lib/drafts';
+import type { ReminderMode, Tracker } from '@/lib/model';
 import { DEFAULT_REMINDER_TIME, formatReminderTime } from '@/lib/reminders/schedule';
 
 const DEFAULT_DAY_COUNT = 7;
@@ -66,7 +66,7 @@ export function useReminderDraft(
 
   return {
     values,
-    validDayCount: trackerSchema.shape.reminderDays.catch(null).parse(reminderDays),
+    validDayCount: getValidReminderDays(reminderDays),
     setMode,
     setDayCount: (dayCount) =>
       updateValues({

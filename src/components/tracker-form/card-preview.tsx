@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import type { TrackerDraft } from '@/lib/drafts';
-import { trackerSchema, type Tracker } from '@/lib/model';
+import { getValidReminderDays, type TrackerDraft } from '@/lib/drafts';
+import type { Tracker } from '@/lib/model';
 
 import { TrackerCardFace } from '../tracker-card/tracker-card-face';
 import { useDraftHistory } from './use-draft-history';
@@ -20,7 +20,7 @@ export function CardPreview({ tracker }: { tracker: Tracker | undefined }): Reac
     icon,
     color,
     reminderMode,
-    reminderDays: trackerSchema.shape.reminderDays.catch(null).parse(reminderDays),
+    reminderDays: getValidReminderDays(reminderDays),
     archived: tracker?.archived ?? false,
     snoozedUntil: tracker?.snoozedUntil ?? null,
   };

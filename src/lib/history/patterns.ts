@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
-import { getWallClockTime, getWeekday } from '../days';
+import { getWallClockTime, getWeekday, NOON } from '../days';
 import type { Entry } from '../model';
 import { formatDayCount, formatNumber } from '../text';
 import { getIntervals, getMedian } from './intervals';
@@ -12,7 +12,7 @@ const TREND_INTERVAL_COUNT = 5;
 const MIN_TREND_SHARE = 0.2;
 const MIN_TREND_DAYS = 2;
 /** Import stores a date without a time as exactly noon. */
-const UNKNOWN_TIME_MS = 12 * millisecondsInHour;
+const UNKNOWN_TIME_MS = NOON.hours * millisecondsInHour;
 
 const DAY_PARTS = ['morning', 'afternoon', 'evening', 'night'] as const;
 export type DayPart = (typeof DAY_PARTS)[number];

@@ -12,3 +12,8 @@ export function hasRecentLog({ entries }: History, now: Timestamp): boolean {
     .slice(findEntryIndex(entries, now - REPEAT_LOG_WINDOW_MS), findEntryIndex(entries, now + 1))
     .some((entry) => entry.occurredAt === entry.createdAt);
 }
+
+/** Returns the `createdAt` of an entry that is not a log, which must be after `occurredAt`. */
+export function getPastEntryCreatedAt(occurredAt: Timestamp, now: Timestamp): Timestamp {
+  return Math.max(now, occurredAt + 1);
+}

@@ -1,12 +1,11 @@
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/constants/limits';
 
-import { getDayNumber, getTimestamp } from '../days';
+import { getDayNumber, getTimestamp, NOON } from '../days';
 import type { Timestamp } from '../model';
 import { formatNumber } from '../text';
 import type { ImportedEntry, IssueReporter } from './dataset';
 import type { ParsedDate } from './date-text';
 
-const NOON = { hours: 12, minutes: 0 };
 const MAX_QUOTED_LENGTH = 40;
 /** A spreadsheet's day count. Its first day depends on a setting that the file does not hold. */
 const SERIAL_DATE_PATTERN = /^\d{5}(?:[.,]\d+)?$/;

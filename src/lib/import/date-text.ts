@@ -109,8 +109,13 @@ export function parseDateText(text: string, order: DateOrder | null): ParsedDate
   return timestamp === null ? null : { day, timestamp };
 }
 
+/** Parses `text` day first or, if that gives no valid date, month first. */
+export function parseDateTextInAnyOrder(text: string): ParsedDate | null {
+  return parseDateText(text, 'dayFirst') ?? parseDateText(text, 'monthFirst');
+}
+
 export function isDateText(text: string): boolean {
-  return (parseDateText(text, 'dayFirst') ?? parseDateText(text, 'monthFirst')) !== null;
+  return parseDateTextInAnyOrder(text) !== null;
 }
 
 /** True if the meaning of `text` can depend on the date order. */

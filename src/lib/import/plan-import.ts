@@ -76,6 +76,10 @@ export function summarizePlan(plan: ImportPlan): ImportSummary {
   };
 }
 
+export function hasTrackerChanges({ isNew, isRepaired, entries }: PlannedTracker): boolean {
+  return isNew || isRepaired || entries.length > 0;
+}
+
 export function hasChanges(plan: ImportPlan): boolean {
-  return plan.some(({ isNew, isRepaired, entries }) => isNew || isRepaired || entries.length > 0);
+  return plan.some(hasTrackerChanges);
 }

@@ -4,7 +4,7 @@ import { readEntryTime } from './cell-values';
 import { findColumns, getTableFormat, type Columns } from './columns';
 import type { ImportDataset } from './dataset';
 import { findDateOrder, type AmbiguousDate } from './date-order';
-import { parseDateText, type DateOrder } from './date-text';
+import { parseDateText, parseDateTextInAnyOrder, type DateOrder } from './date-text';
 import type { Table, TableRow } from './parse-table';
 import { getCell, readEntryRows, type ReadRowTime } from './read-entry-rows';
 import { isLoopTable, readLoopRows } from './read-loop-rows';
@@ -75,9 +75,7 @@ export function* readTable(
   const readRowTime: ReadRowTime = (row, issues) => {
     const text = getDateText(row, columns);
     // Without `dateOrder`, no date in the table has two readings.
-    const date = dateOrder
-      ? parseDateText(text, dateOrder)
-      : (parseDateText(text, 'dayFirst') ?? parseDateText(text, 'monthFirst'));
+    const date = dateOrder ? parseDateText(text, dateOrder) : parseDateTextInAnyOrder(text);
     return readEntryTime(text, date, now, issues);
   };
   const job = isLoop

@@ -1,4 +1,4 @@
-import { planImport } from '@/lib/import/plan-import';
+import { hasTrackerChanges, planImport } from '@/lib/import/plan-import';
 import { runJob } from '@/lib/job';
 import type { Services } from '@/services';
 
@@ -19,15 +19,12 @@ async function findMissingTrackers(
 ): Promise<RestoreOffer['trackers']> {
   const content = await files.recoveryDirectory.readFile(getCopyFileName(copy));
   const dataset = runJob(readCopyContent(content));
-  return runJob(planImport(dataset, state, clock.now(), generateId)).flatMap(
-    ({ tracker, isNew, isRepaired, entries }, index) =>
-      isNew || isRepaired || entries.length > 0
-        ? {
-            tracker: { ...tracker, ...dataset.trackers[index]!.fields },
-            entryCount: entries.length,
-          }
-        : [],
-  );
+  const plan = runJob(planImport(dataset, state, clock.now(), generateId));
+  return plan.flatMap((planned, index) => {
+    if (!hasTrackerChanges(planned)) return [];
+    const tracker = { ...planned.tracker, ...dataset.trackers[index]!.fields };
+    return { tracker, entryCount: planned.entries.length };
+  });
 }
 
 async function findRestoreOffer(

@@ -1,4 +1,5 @@
 import { createHistory } from '@/lib/history/history';
+import { getPastEntryCreatedAt } from '@/lib/history/repeat-guard';
 import { summarizePlan, type ImportPlan } from '@/lib/import/plan-import';
 import { BATCH_SIZE } from '@/lib/job';
 import type { Entry } from '@/lib/model';
@@ -37,8 +38,7 @@ export async function commitPlan(
           trackerId: tracker.id,
           occurredAt,
           note,
-          // `createdAt` stays after `occurredAt`, because equal values identify a log.
-          createdAt: createdAt ?? Math.max(now, occurredAt + 1),
+          createdAt: createdAt ?? getPastEntryCreatedAt(occurredAt, now),
         }));
       await repository.addEntries(tracker.id, batch);
       allEntries.push(...batch);
