@@ -1,5 +1,5 @@
 import { cachedEntitlementSchema } from '@/lib/model';
-import type { Connectivity } from '@/services/billing';
+import type { Connectivity } from '@/services/connectivity';
 
 import { FakeBilling } from '../FakeBilling';
 import { FakeConnectivity } from '../fakes/fake-connectivity';

@@ -1,4 +1,4 @@
-import type { Connectivity } from '@/services/billing';
+import type { Connectivity } from '@/services/connectivity';
 import type { Unsubscribe } from '@/services/subscription';
 
 export class FakeConnectivity implements Connectivity {

@@ -33,13 +33,6 @@ export interface Billing {
   onEntitlementChange(listener: () => void): Unsubscribe;
 }
 
-export interface Connectivity {
-  /** Resolves to true only if the phone is known to have no connection. */
-  checkIsOffline(): Promise<boolean>;
-  /** Calls `listener` with the current state, then on each change. It can repeat a state. */
-  onChange(listener: (isOffline: boolean) => void): Unsubscribe;
-}
-
 /** Settles as `request` does, or rejects with `unavailable` after `STORE_TIMEOUT_MS`. */
 export function applyStoreTimeout<Value>(request: Promise<Value>): Promise<Value> {
   return new Promise((resolve, reject) => {

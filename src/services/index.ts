@@ -3,7 +3,8 @@ import type { ComponentType } from 'react';
 import type { LocaleSettings } from '@/lib/date-formats';
 import type { AppearanceSetting, Timestamp } from '@/lib/model';
 
-import type { Billing, Connectivity } from './billing';
+import type { Billing } from './billing';
+import type { Connectivity } from './connectivity';
 import type { DatePickerProps } from './date-picker';
 import type { Files } from './files';
 import type { Reminders } from './reminders';

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/services';
-import type { Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
 
 import { createStoreContext, type StoreContext } from './context';
 import { createEntryActions, type EntryActions } from './entry-actions';
@@ -51,8 +51,7 @@ export function createAppStore(services: Services): AppStore {
 
   function start(): Unsubscribe {
     void context.loadData();
-    const stopFunctions = SUBSCRIBERS.map((subscribe) => subscribe(context));
-    return () => stopFunctions.forEach((stop) => stop());
+    return combineSubscriptions(SUBSCRIBERS.map((subscribe) => subscribe(context)));
   }
 
   return { store: context.store, actions, start };

@@ -1,6 +1,6 @@
+import { FREE_TRACKER_LIMIT } from '@/constants/limits';
 import type { History } from '@/lib/history/history';
 import type { Tracker } from '@/lib/model';
-import { canActivateTracker } from '@/lib/premium/gates';
 import { getHistory } from '@/lib/tracker-data';
 import { sortTrackers } from '@/lib/tracker-order';
 
@@ -24,11 +24,19 @@ export function selectSortedTrackers(state: AppState): Tracker[] {
   );
 }
 
+/** Returns how many more trackers can be active. */
+export function selectActiveSlotCount(state: AppState): number {
+  if (state.isPremium) return Infinity;
+  return Math.max(0, FREE_TRACKER_LIMIT - selectActiveTrackers(state).length);
+}
+
 export function selectCanActivateTracker(state: AppState): boolean {
-  return canActivateTracker(selectActiveTrackers(state).length, state.isPremium);
+  return selectActiveSlotCount(state) > 0;
 }
 
 /** False while the state may be incomplete, so reminders, widgets and the recovery copy stay. */
 export function selectCanSync(state: AppState): boolean {
-  return state.status === 'ready' && state.unreadableKeys.length === 0 && !state.isRestoreOfferOpen;
+  return (
+    state.status === 'ready' && state.unreadableKeys.length === 0 && state.restoreOffer === null
+  );
 }

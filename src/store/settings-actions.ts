@@ -2,6 +2,7 @@ import { settingsSchema, type Settings } from '@/lib/model';
 import { addsPremiumSetting } from '@/lib/premium/gates';
 
 import type { StoreContext } from './context';
+import type { Repository } from './persistence/repository';
 import { createFailure, SUCCESS, type Result } from './result';
 
 export interface SettingsActions {
@@ -10,7 +11,22 @@ export interface SettingsActions {
   ignoreUnreadableKeys(): Promise<Result>;
 }
 
-export function createSettingsActions({ store, runAction }: StoreContext): SettingsActions {
+/** Moves `keys` from `unreadableKeys` to `settings.ignoredKeys`. Call it inside `runAction`. */
+export async function commitIgnoredKeys(
+  { store }: StoreContext,
+  repository: Repository,
+  keys: readonly string[],
+): Promise<void> {
+  const state = store.getState();
+  const settings = { ...state.settings, ignoredKeys: [...state.settings.ignoredKeys, ...keys] };
+  await repository.saveSettings(settings);
+  const unreadableKeys = state.unreadableKeys.filter((key) => !keys.includes(key));
+  store.setState({ settings, unreadableKeys });
+}
+
+export function createSettingsActions(context: StoreContext): SettingsActions {
+  const { store, runAction } = context;
+
   return {
     updateSettings: (changes) =>
       runAction(async (repository, state): Promise<Result> => {
@@ -26,10 +42,7 @@ export function createSettingsActions({ store, runAction }: StoreContext): Setti
 
     ignoreUnreadableKeys: () =>
       runAction(async (repository, state) => {
-        const ignoredKeys = [...state.settings.ignoredKeys, ...state.unreadableKeys];
-        const settings = { ...state.settings, ignoredKeys };
-        await repository.saveSettings(settings);
-        store.setState({ settings, unreadableKeys: [] });
+        await commitIgnoredKeys(context, repository, state.unreadableKeys);
         return SUCCESS;
       }),
   };

@@ -7,10 +7,9 @@ import {
   type Timestamp,
   type Tracker,
 } from '@/lib/model';
+import type { ReminderPermission } from '@/services/reminders';
 
-import { INITIAL_PREMIUM_STATE, type PremiumState } from './premium/premium-state';
 import { INITIAL_RECOVERY_STATE, type RecoveryState } from './recovery/recovery-state';
-import { INITIAL_REMINDER_STATE, type ReminderState } from './reminders/reminder-state';
 
 /** The part of the state that a read of storage replaces. */
 export interface LoadedState {
@@ -28,20 +27,24 @@ export interface LoadedState {
   placeholderTrackerIds: readonly string[];
 }
 
-export interface AppState extends LoadedState, PremiumState, RecoveryState, ReminderState {
+export interface AppState extends LoadedState, RecoveryState {
   today: DayNumber;
   /** The open forms that have unsaved changes. */
   draftCount: number;
+  /** True while a purchase made since launch awaits approval or payment. */
+  isPurchasePending: boolean;
+  /** `null` until it has been read. */
+  reminderPermission: ReminderPermission | null;
 }
 
 export function createInitialState(now: Timestamp): AppState {
   return {
-    ...INITIAL_PREMIUM_STATE,
     ...INITIAL_RECOVERY_STATE,
-    ...INITIAL_REMINDER_STATE,
     status: 'loading',
     today: getDayNumber(now),
     draftCount: 0,
+    isPurchasePending: false,
+    reminderPermission: null,
     trackers: new Map(),
     histories: new Map(),
     settings: DEFAULT_SETTINGS,

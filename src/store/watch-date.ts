@@ -1,5 +1,5 @@
 import { getDayNumber, getTimestamp } from '@/lib/days';
-import type { Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
 
 import type { StoreContext } from './context';
 
@@ -27,17 +27,15 @@ export function watchDate({ services, store, waitUntilIdle }: StoreContext): Uns
     void reloadIfTimeZoneIsStale();
   }
 
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     lifecycle.onForeground(refreshDate),
     store.subscribe((state, previous) => {
       if (state.draftCount < previous.draftCount) void reloadIfTimeZoneIsStale();
     }),
-  ];
+    () => clearTimeout(midnightTimer),
+  ]);
   // On Android a widget update can have started the engine long before the app was opened.
   refreshDate();
 
-  return () => {
-    clearTimeout(midnightTimer);
-    subscriptions.forEach((unsubscribe) => unsubscribe());
-  };
+  return unsubscribe;
 }

@@ -12,7 +12,7 @@ import { useActions, useAppState, useServices } from '@/hooks/use-app';
 
 import { Button } from '../base/button';
 import { ConfirmProvider } from '../base/confirm-provider';
-import { RestoreOffer } from '../recovery/restore-offer';
+import { RestoreOfferNotice } from '../recovery/restore-offer-notice';
 import { NoticeScreen } from './notice-screen';
 
 const FONT_SOURCES = {
@@ -29,7 +29,7 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
   const { lifecycle } = useServices();
   const actions = useActions();
   const status = useAppState((state) => state.status);
-  const isRestoreOfferOpen = useAppState((state) => state.isRestoreOfferOpen);
+  const restoreOffer = useAppState((state) => state.restoreOffer);
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const isLoading = status === 'loading' || (!areFontsLoaded && fontError === null);
 
@@ -49,10 +49,10 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
       </NoticeScreen>
     );
   }
-  if (isRestoreOfferOpen) {
+  if (restoreOffer) {
     return (
       <ConfirmProvider>
-        <RestoreOffer />
+        <RestoreOfferNotice {...restoreOffer} />
       </ConfirmProvider>
     );
   }

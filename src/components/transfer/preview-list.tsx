@@ -7,7 +7,8 @@ import { archiveOtherTrackers, getActiveIndexes, needsActiveSlot } from '@/lib/i
 import { hasChanges } from '@/lib/import/plan-import';
 import type { Question } from '@/lib/import/read-table';
 import { formatNumber } from '@/lib/text';
-import { selectActiveSlotCount, type ImportPreview } from '@/store/transfer/transfer-actions';
+import { selectActiveSlotCount } from '@/store/selectors';
+import type { ImportPreview } from '@/store/transfer/transfer-actions';
 
 import { Button } from '../base/button';
 import { CardSegment } from '../base/card-segment';

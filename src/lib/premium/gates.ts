@@ -1,5 +1,4 @@
 import { ANIMATIONS } from '@/constants/animations';
-import { FREE_TRACKER_LIMIT } from '@/constants/limits';
 import { THEMES } from '@/constants/themes';
 import { FREE_COLORS } from '@/constants/tracker-colors';
 
@@ -7,10 +6,6 @@ import type { Settings, Tracker } from '../model';
 import { findTrackerIcon } from '../tracker-icons';
 
 type TrackerStyle = Pick<Tracker, 'icon' | 'color'>;
-
-export function canActivateTracker(activeTrackerCount: number, isPremium: boolean): boolean {
-  return isPremium || activeTrackerCount < FREE_TRACKER_LIMIT;
-}
 
 export function isPremiumColor(color: string): boolean {
   return !FREE_COLORS.some(({ hex }) => hex === color.toUpperCase());

@@ -1,6 +1,6 @@
 import { addEventListener, configure, fetch as fetchState } from '@react-native-community/netinfo';
 
-import type { Connectivity } from '../billing';
+import type { Connectivity } from '../connectivity';
 
 export function createDeviceConnectivity(): Connectivity {
   // By default netinfo polls a Google URL on iOS.

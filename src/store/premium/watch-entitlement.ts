@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
 
 import type { StoreContext } from '../context';
 import type { AppState } from '../state';
@@ -18,7 +18,7 @@ export function watchEntitlement(context: StoreContext): Unsubscribe {
   const requestRefresh = (): void => void refreshEntitlement(context);
   let wasOffline = false;
 
-  const stopFunctions = [
+  return combineSubscriptions([
     store.subscribe((state, previous) => {
       if (needsRefresh(state, previous)) requestRefresh();
     }),
@@ -28,6 +28,5 @@ export function watchEntitlement(context: StoreContext): Unsubscribe {
       if (wasOffline && !isOffline) requestRefresh();
       wasOffline = isOffline;
     }),
-  ];
-  return () => stopFunctions.forEach((stop) => stop());
+  ]);
 }

@@ -52,5 +52,5 @@ export async function findRecoveryState(
 ): Promise<RecoveryState> {
   const restoreOffer = await findRestoreOffer(services, state).catch(() => null);
   const keptCopies = await listCopies(services.files.recoveryDirectory, 'kept').catch(() => []);
-  return { isRestoreOfferOpen: restoreOffer !== null, restoreOffer, keptCopies };
+  return { restoreOffer, keptCopies };
 }

@@ -5,6 +5,7 @@ import type { StoreContext } from '../context';
 import { parseKey } from '../persistence/keys';
 import type { Repository } from '../persistence/repository';
 import { createFailure, SUCCESS, type Result } from '../result';
+import { commitIgnoredKeys } from '../settings-actions';
 import { commitPlan } from '../transfer/commit-plan';
 import { repairPlaceholders } from '../transfer/repair-placeholders';
 import { createCheckpoint, runJobInSlices } from '../transfer/time-slices';
@@ -34,25 +35,16 @@ export function createRecoveryActions(context: StoreContext): RecoveryActions {
 
   async function closeOffer(): Promise<RecoveryResult> {
     const keptCopies = await listCopies(directory, 'kept');
-    store.setState({ isRestoreOfferOpen: false, restoreOffer: null, keptCopies });
+    store.setState({ restoreOffer: null, keptCopies });
     return SUCCESS;
   }
 
   /** Stops reporting the unreadable shards of the trackers in `dataset`. */
   async function ignoreRestoredKeys(repository: Repository, dataset: ImportDataset): Promise<void> {
-    const { settings: savedSettings, unreadableKeys } = store.getState();
+    const { unreadableKeys } = store.getState();
     const restoredIds = new Set(dataset.trackers.map(({ fields }) => fields.id));
     const restoredKeys = unreadableKeys.filter((key) => restoredIds.has(parseKey(key)?.id));
-    if (restoredKeys.length === 0) return;
-    const settings = {
-      ...savedSettings,
-      ignoredKeys: [...savedSettings.ignoredKeys, ...restoredKeys],
-    };
-    await repository.saveSettings(settings);
-    store.setState({
-      settings,
-      unreadableKeys: unreadableKeys.filter((key) => !restoredKeys.includes(key)),
-    });
+    if (restoredKeys.length > 0) await commitIgnoredKeys(context, repository, restoredKeys);
   }
 
   return {

@@ -9,15 +9,13 @@ export interface RestoreOffer {
 }
 
 export interface RecoveryState {
-  /** True exactly while `restoreOffer` is set. */
-  isRestoreOfferOpen: boolean;
+  /** `null` unless the offer is open. */
   restoreOffer: RestoreOffer | null;
   /** The copies that Settings offers, newest first. */
   keptCopies: readonly RecoveryCopy[];
 }
 
 export const INITIAL_RECOVERY_STATE: RecoveryState = {
-  isRestoreOfferOpen: false,
   restoreOffer: null,
   keptCopies: [],
 };

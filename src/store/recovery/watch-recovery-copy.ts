@@ -3,7 +3,7 @@ import { runJob } from '@/lib/job';
 import { createCoalescedTask } from '@/lib/task-queue';
 import type { TrackerData } from '@/lib/tracker-data';
 import type { Services } from '@/services';
-import type { Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
 
 import type { StoreContext } from '../context';
 import { selectCanSync } from '../selectors';
@@ -61,8 +61,5 @@ export function watchRecoveryCopy({ services, store, waitUntilIdle }: StoreConte
   });
   const unsubscribeFromLifecycle = services.lifecycle.onBackground(() => void requestWrite());
 
-  return () => {
-    unsubscribeFromStore();
-    unsubscribeFromLifecycle();
-  };
+  return combineSubscriptions([unsubscribeFromStore, unsubscribeFromLifecycle]);
 }

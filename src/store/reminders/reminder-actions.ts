@@ -1,9 +1,9 @@
 import { formatIsoDate, getDayNumber, type DayNumber } from '@/lib/days';
 import { getSnoozeEndDay } from '@/lib/history/due';
 
+import { commitTrackers } from '../commit-trackers';
 import type { StoreContext } from '../context';
 import { createFailure, createSuccess, type Result } from '../result';
-import { commitTrackers } from '../tracker-actions';
 
 export interface ReminderActions {
   /** Shows the system's prompt, unless the user has answered it. */

@@ -1,13 +1,13 @@
 import { assignNotificationIds } from '@/lib/reminders/changes';
 import type { ScheduledReminder } from '@/lib/reminders/requests';
 import { createCoalescedTask } from '@/lib/task-queue';
-import type { Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
 
+import { commitTrackers } from '../commit-trackers';
 import type { StoreContext } from '../context';
 import { SUCCESS } from '../result';
 import { selectCanSync } from '../selectors';
 import type { AppState } from '../state';
-import { commitTrackers } from '../tracker-actions';
 import { syncReminders } from './sync-reminders';
 
 /** Runs `syncReminders`, one run at a time: at launch, on foreground and after every change. */
@@ -49,8 +49,5 @@ export function watchReminders(context: StoreContext): Unsubscribe {
   });
   const unsubscribeFromLifecycle = services.lifecycle.onForeground(() => void requestSync());
 
-  return () => {
-    unsubscribeFromStore();
-    unsubscribeFromLifecycle();
-  };
+  return combineSubscriptions([unsubscribeFromStore, unsubscribeFromLifecycle]);
 }

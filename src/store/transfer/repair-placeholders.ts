@@ -1,8 +1,8 @@
 import type { ImportDataset } from '@/lib/import/dataset';
 
+import { replaceTrackers } from '../commit-trackers';
 import type { StoreContext } from '../context';
 import type { Repository } from '../persistence/repository';
-import { replaceTrackers } from '../tracker-actions';
 
 /** Replaces each placeholder record for which `dataset` has a tracker with the same id. */
 export async function repairPlaceholders(

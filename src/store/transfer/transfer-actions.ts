@@ -1,4 +1,3 @@
-import { FREE_TRACKER_LIMIT } from '@/constants/limits';
 import { createExportFile, type ExportFormat } from '@/lib/export-file';
 import { archiveOtherTrackers, getActiveIndexes } from '@/lib/import/active-limit';
 import type { ImportDataset } from '@/lib/import/dataset';
@@ -16,9 +15,8 @@ import type { PickedFile } from '@/services/files';
 
 import type { StoreContext } from '../context';
 import { refreshEntitlement } from '../premium/refresh-entitlement';
+import { selectActiveSlotCount } from '../selectors';
 import { createFailure, createSuccess, SUCCESS, type Result } from '../result';
-import { selectActiveTrackers } from '../selectors';
-import type { AppState } from '../state';
 import { commitPlan } from './commit-plan';
 import { repairPlaceholders } from './repair-placeholders';
 import { createCheckpoint, runJobInSlices, type ProgressOptions } from './time-slices';
@@ -50,12 +48,6 @@ export interface TransferActions {
     activeIndexes: readonly number[] | null,
     options?: Pick<ProgressOptions, 'onProgress'>,
   ): Promise<Result<ImportSummary, 'writeFailed'>>;
-}
-
-/** Returns how many more trackers can be active. */
-export function selectActiveSlotCount(state: AppState): number {
-  if (state.isPremium) return Infinity;
-  return Math.max(0, FREE_TRACKER_LIMIT - selectActiveTrackers(state).length);
 }
 
 export function createTransferActions(context: StoreContext): TransferActions {

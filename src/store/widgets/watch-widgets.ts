@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/shallow';
 
 import { createCoalescedTask } from '@/lib/task-queue';
-import type { Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
 
 import type { StoreContext } from '../context';
 import { selectCanSync } from '../selectors';
@@ -48,16 +48,12 @@ export function watchWidgets({ services, store }: StoreContext): Unsubscribe {
     requestSync();
   }
 
-  const subscriptions = [
+  return combineSubscriptions([
     store.subscribe((state, previousState) => {
       if (!shallow(selectSyncInputs(state), selectSyncInputs(previousState))) requestSync();
     }),
     lifecycle.onForeground(() => handleLifecycleChange(false)),
     lifecycle.onBackground(() => handleLifecycleChange(true)),
-  ];
-
-  return () => {
-    clearTimeout(syncTimer);
-    subscriptions.forEach((unsubscribe) => unsubscribe());
-  };
+    () => clearTimeout(syncTimer),
+  ]);
 }

@@ -84,7 +84,7 @@ describe('writing', () => {
 
     await enterBackground(app);
 
-    expect((await app.restart()).getState().isRestoreOfferOpen).toBe(true);
+    expect((await app.restart()).getState().restoreOffer).not.toBeNull();
   });
 });
 
@@ -113,7 +113,7 @@ describe('launch', () => {
 
     const state = (await restartWithEmptyStorage(app)).getState();
 
-    expect(state).toMatchObject({ isRestoreOfferOpen: false, keptCopies: [{ status: 'kept' }] });
+    expect(state).toMatchObject({ restoreOffer: null, keptCopies: [{ status: 'kept' }] });
   });
 
   test('an unreadable directory does not stop the launch', async () => {
@@ -131,7 +131,7 @@ describe('restoring', () => {
 
     await app.actions.restoreRecoveryCopy(app.getState().restoreOffer.copy);
 
-    expect(app.getState()).toMatchObject({ isRestoreOfferOpen: false, keptCopies: [] });
+    expect(app.getState()).toMatchObject({ restoreOffer: null, keptCopies: [] });
     expect(listTrackers(await app.restart())).toEqual(listTrackers(original));
   });
 
@@ -156,7 +156,7 @@ describe('restoring', () => {
 
     await app.actions.logEntry('dust');
     await flushTasks();
-    expect(app.getState().isRestoreOfferOpen).toBe(false);
+    expect(app.getState().restoreOffer).toBeNull();
     await app.actions.loadData();
 
     expect(app.getState().restoreOffer.trackers).toMatchObject([{ entryCount: 2 }]);
@@ -193,7 +193,7 @@ describe('declining', () => {
 
     await app.actions.keepRecoveryCopy(copy);
 
-    expect((await app.restart()).getState().isRestoreOfferOpen).toBe(false);
+    expect((await app.restart()).getState().restoreOffer).toBeNull();
   });
 
   test('the offer stays open if the copy cannot be protected', async () => {
@@ -202,7 +202,7 @@ describe('declining', () => {
 
     await app.actions.keepRecoveryCopy(copy);
 
-    expect(app.getState().isRestoreOfferOpen).toBe(true);
+    expect(app.getState().restoreOffer).not.toBeNull();
   });
 
   test('discarding deletes the copy', async () => {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useAppState } from '@/hooks/use-app';
 import { formatCount, formatEntryCount } from '@/lib/text';
-import type { RestoreOffer as Offer } from '@/store/recovery/recovery-state';
+import type { RestoreOffer } from '@/store/recovery/recovery-state';
 
 import { Button } from '../base/button';
 import { FieldError } from '../base/field-error';
@@ -14,7 +14,7 @@ import { useRecoveryCopy } from './use-recovery-copy';
 
 const MAX_LISTED_COUNT = 3;
 
-function OfferedTrackers({ trackers }: Pick<Offer, 'trackers'>): ReactNode {
+function OfferedTrackers({ trackers }: Pick<RestoreOffer, 'trackers'>): ReactNode {
   const otherTrackers = trackers.slice(MAX_LISTED_COUNT);
   const otherEntryCount = otherTrackers.reduce((sum, { entryCount }) => sum + entryCount, 0);
   return (
@@ -38,7 +38,7 @@ function OfferedTrackers({ trackers }: Pick<Offer, 'trackers'>): ReactNode {
   );
 }
 
-function OfferNotice({ copy, trackers }: Offer): ReactNode {
+export function RestoreOfferNotice({ copy, trackers }: RestoreOffer): ReactNode {
   const isPartlyUnreadable = useAppState((state) => state.unreadableKeys.length > 0);
   const { savedAtText, activeOperation, errorMessage, restoreCopy, keepCopy, discardCopy } =
     useRecoveryCopy(copy);
@@ -59,9 +59,4 @@ function OfferNotice({ copy, trackers }: Offer): ReactNode {
       <TextButton tone="destructive" label="Discard copy" disabled={isBusy} onPress={discardCopy} />
     </NoticeScreen>
   );
-}
-
-export function RestoreOffer(): ReactNode {
-  const offer = useAppState((state) => state.restoreOffer);
-  return offer && <OfferNotice {...offer} />;
 }
