@@ -1,12 +1,14 @@
 import { useRef } from 'react';
 
 /** Returns `task` wrapped to ignore calls while it runs, such as the second of a double tap. */
-export function useSingleFlight(task: () => Promise<void>): () => Promise<void> {
+export function useSingleFlight<Args extends unknown[]>(
+  task: (...args: Args) => Promise<void>,
+): (...args: Args) => Promise<void> {
   const isRunning = useRef(false);
-  return async () => {
+  return async (...args) => {
     if (isRunning.current) return;
     isRunning.current = true;
-    await task().finally(() => {
+    await task(...args).finally(() => {
       isRunning.current = false;
     });
   };

@@ -43,3 +43,8 @@ export function createTextMatcher(query: string): (text: string) => boolean {
     return words.every((word) => foldedText.includes(word));
   };
 }
+
+/** Joins the non-empty `parts` of an accessibility label with commas. */
+export function joinLabelParts(parts: readonly (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(', ');
+}

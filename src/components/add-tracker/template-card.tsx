@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppState } from '@/hooks/use-app';
 import { formatCadence, type Template } from '@/lib/templates';
+import { joinLabelParts } from '@/lib/text';
 import { selectActiveTrackers } from '@/store/selectors';
 
 import { AppText } from '../base/app-text';
@@ -25,7 +26,7 @@ export function TemplateCard({
     template.suggestedReminderDays === null ? null : formatCadence(template.suggestedReminderDays);
   return (
     <Touchable
-      aria-label={[template.name, cadence, isInUse && 'In use'].filter(Boolean).join(', ')}
+      aria-label={joinLabelParts([template.name, cadence, isInUse && 'In use'])}
       onPress={onPress}
       style={styles.fill}
     >

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-theme';
 
+import { Divider } from './divider';
+
 interface CardSegmentProps {
   isFirst: boolean;
   isLast: boolean;
@@ -26,10 +28,6 @@ export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): Re
       {children}
     </View>
   );
-}
-
-export function Divider(): ReactNode {
-  return <View style={{ height: 1, backgroundColor: useTheme().border }} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,7 @@ import { LAYOUT } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from './app-text';
+import { getFieldColors } from './field-props';
 import { Icon, type IconName } from './icon';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -28,19 +29,11 @@ export function FieldButton({
   ...props
 }: FieldButtonProps): ReactNode {
   const theme = useTheme();
-  const validBorderColor = isOpen ? theme.accent : theme.border;
   return (
     <Touchable
       aria-label={`${label}, ${value}`}
       aria-expanded={isOpen}
-      style={[
-        styles.button,
-        {
-          backgroundColor: theme.card,
-          borderColor: hasError ? theme.destructive : validBorderColor,
-        },
-        style,
-      ]}
+      style={[styles.button, getFieldColors(theme, { isActive: isOpen, hasError }), style]}
       {...props}
     >
       <Icon name={icon} size={18} tone="accent" />

@@ -2,11 +2,12 @@ import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '@/hooks/use-is-large-text';
+import { joinLabelParts } from '@/lib/text';
 import type { ForegroundToken } from '@/lib/theme';
 
 import { AppText } from './app-text';
 import { Card } from './card';
-import { Divider } from './card-segment';
+import { Divider } from './divider';
 import { Icon, type IconName } from './icon';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -75,7 +76,7 @@ export function ListRow({
   if (!props.onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
-      aria-label={[label, description, value].filter(Boolean).join(', ')}
+      aria-label={joinLabelParts([label, description, value])}
       style={styles.row}
       {...props}
     >

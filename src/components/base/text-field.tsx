@@ -2,13 +2,12 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { LAYOUT } from '@/constants/layout';
-
 import { useTheme } from '@/hooks/use-theme';
 
 import { FieldError } from './field-error';
-import { getInputProps } from './input-props';
+import { getFieldColors, getInputProps } from './field-props';
 
-export interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   /** The accessibility label. A `SectionLabel` shows the visible one. */
   label: string;
   error?: string;
@@ -23,21 +22,16 @@ export function TextField({
   leading,
   trailing,
   style,
-  onBlur,
   ...props
 }: TextFieldProps): ReactNode {
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? theme.accent : theme.border;
   return (
     <View>
       <View
         style={[
           styles.frame,
-          {
-            backgroundColor: theme.card,
-            borderColor: error ? theme.destructive : validBorderColor,
-          },
+          getFieldColors(theme, { isActive: isFocused, hasError: Boolean(error) }),
         ]}
       >
         {leading}
@@ -45,10 +39,7 @@ export function TextField({
           aria-label={label}
           {...getInputProps(theme)}
           onFocus={() => setIsFocused(true)}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          onBlur={() => setIsFocused(false)}
           style={[styles.input, { color: theme.text }, style]}
           {...props}
         />

@@ -3,7 +3,6 @@ import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 
 import { getAgendaRows, type AgendaRow } from '@/lib/calendar/agenda';
 import type { CalendarData } from '@/lib/calendar/calendar-data';
-import { getMonthNumber } from '@/lib/calendar/periods';
 import type { DayNumber } from '@/lib/days';
 import { MIN_ESTIMATE_ENTRY_COUNT } from '@/lib/history/history';
 
@@ -11,7 +10,7 @@ import { AppText } from '../base/app-text';
 import { Card } from '../base/card';
 import { SectionLabel } from '../base/section-label';
 import { TextButton } from '../base/text-button';
-import { TAB_LIST_PROPS } from '../layout/tab-list-props';
+import { TAB_LIST_PROPS } from '../layout/list-props';
 import { TabTitle } from '../layout/tab-screen';
 import { AgendaListRow } from './agenda-list-row';
 import { DayHeading } from './day-heading';
@@ -70,7 +69,6 @@ export function CalendarList({ data }: { data: CalendarData }): ReactNode {
           />
           <MonthCard
             data={data}
-            month={getMonthNumber(selectedDay)}
             selectedDay={selectedDay}
             onDayPress={handleDayPress}
             onMonthChange={selectDay}

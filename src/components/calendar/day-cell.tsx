@@ -6,7 +6,7 @@ import { useDateFormats } from '@/hooks/use-date-formats';
 import { useTheme } from '@/hooks/use-theme';
 import { getDayDots, type DaySummary } from '@/lib/calendar/day-summaries';
 import { getUtcDate, type DayNumber } from '@/lib/days';
-import { formatEntryCount, formatNumber } from '@/lib/text';
+import { formatEntryCount, formatNumber, joinLabelParts } from '@/lib/text';
 import { getTrackerPalette } from '@/lib/tracker-palette';
 
 import { AppText } from '../base/app-text';
@@ -30,14 +30,12 @@ export function DayCell({ day, today, summary, isSelected, onSelect }: DayCellPr
   const { dots, overflowCount } = getDayDots(summary);
   const estimateCount = summary.estimatedTrackers.length;
   const isToday = day === today;
-  const label = [
+  const label = joinLabelParts([
     isToday && 'Today',
     formats.formatLongDate(day, today),
     summary.entryCount > 0 && formatEntryCount(summary.entryCount),
     estimateCount > 0 && `${formatNumber(estimateCount)} estimated`,
-  ]
-    .filter(Boolean)
-    .join(', ');
+  ]);
 
   return (
     <Touchable

@@ -28,8 +28,6 @@ const MAX_CARD_PADDING = 8;
 
 interface MonthCardProps {
   data: CalendarData;
-  /** The month of `selectedDay`. */
-  month: MonthNumber;
   selectedDay: DayNumber;
   onDayPress(day: DayNumber): void;
   /** `initialDay` is today in the current month, and the first day of any other. */
@@ -49,7 +47,6 @@ function LegendItem({ label, isEstimated }: { label: string; isEstimated: boolea
 
 export function MonthCard({
   data,
-  month,
   selectedDay,
   onDayPress,
   onMonthChange,
@@ -57,6 +54,7 @@ export function MonthCard({
   const formats = useDateFormats();
   const { width } = useWindowDimensions();
   const { today } = data;
+  const month = getMonthNumber(selectedDay);
   // No entry can be dated before 1970.
   const canShowPrevious = month > 0;
   // Negative on a narrow phone, where the card extends into the screen margin.

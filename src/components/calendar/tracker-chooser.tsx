@@ -3,6 +3,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LAYOUT } from '@/constants/layout';
+import { MIN_SEARCHABLE_TRACKER_COUNT } from '@/constants/limits';
 import { useAppState, useToday } from '@/hooks/use-app';
 import { useSortedTrackers } from '@/hooks/use-sorted-trackers';
 import { formatDaysSince } from '@/lib/history/captions';
@@ -13,10 +14,9 @@ import { getHistory } from '@/lib/tracker-data';
 
 import { EmptyState } from '../base/empty-state';
 import { SearchField } from '../base/search-field';
+import { SEARCH_LIST_PROPS } from '../layout/list-props';
 import { useContentPadding } from '../layout/screen';
 import { TrackerRow } from './tracker-row';
-
-const MIN_SEARCH_TRACKER_COUNT = 9;
 
 /** The active trackers by name, with a search field when they are many. */
 export function TrackerChooser({ onChoose }: { onChoose(trackerId: string): void }): ReactNode {
@@ -36,12 +36,13 @@ export function TrackerChooser({ onChoose }: { onChoose(trackerId: string): void
 
   return (
     <>
-      {trackers.length >= MIN_SEARCH_TRACKER_COUNT && (
+      {trackers.length >= MIN_SEARCHABLE_TRACKER_COUNT && (
         <View style={styles.search}>
           <SearchField label="Search trackers" value={query} onChangeText={setQuery} />
         </View>
       )}
       <FlashList
+        {...SEARCH_LIST_PROPS}
         ref={listRef}
         data={matches}
         keyExtractor={(tracker) => tracker.id}
@@ -63,10 +64,7 @@ export function TrackerChooser({ onChoose }: { onChoose(trackerId: string): void
             message={`No active tracker matches “${query.trim()}”.`}
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={contentPadding}
       />
     </>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tracker } from '@/lib/model';
+import { joinLabelParts } from '@/lib/text';
 import type { ForegroundToken } from '@/lib/theme';
 
 import { AppText } from '../base/app-text';
@@ -36,7 +37,7 @@ export function TrackerRow({
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <Touchable
-        aria-label={[tracker.name, caption, note].filter(Boolean).join(', ')}
+        aria-label={joinLabelParts([tracker.name, caption, note])}
         style={styles.row}
         {...props}
       >

@@ -7,7 +7,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDateFormats } from '@/hooks/use-date-formats';
 import { isImplausibleDay } from '@/lib/days';
 import type { EntryRow } from '@/lib/history/entry-rows';
-import { formatDayCount } from '@/lib/text';
+import { formatDayCount, joinLabelParts } from '@/lib/text';
 
 import { AppText } from '../base/app-text';
 import { CardSegment } from '../base/card-segment';
@@ -37,9 +37,7 @@ export function EntryListRow({
     <CardSegment isFirst={isFirstInGroup} isLast={isLastInGroup}>
       <Touchable
         testID="entry-row"
-        aria-label={[formats.formatLongDate(day, today), time, caption, entry.note]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={joinLabelParts([formats.formatLongDate(day, today), time, caption, entry.note])}
         onPress={() =>
           navigation.navigate('EditEntry', { trackerId: entry.trackerId, entryId: entry.id })
         }

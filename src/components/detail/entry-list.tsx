@@ -8,6 +8,7 @@ import { formatEntryCount } from '@/lib/text';
 import { AppText } from '../base/app-text';
 import { Card } from '../base/card';
 import { SectionLabel } from '../base/section-label';
+import { LIST_PROPS } from '../layout/list-props';
 import { useContentPadding } from '../layout/screen';
 import { EntryListRow } from './entry-list-row';
 
@@ -28,6 +29,7 @@ export function EntryList({
   const isGrouped = rows[0]?.kind === 'year';
   return (
     <FlashList
+      {...LIST_PROPS}
       testID="entry-list"
       data={rows}
       keyExtractor={(row) => (row.kind === 'year' ? String(row.year) : row.entry.id)}
@@ -46,7 +48,6 @@ export function EntryList({
         if (maxEntryCount < entries.length) setMaxEntryCount(2 * maxEntryCount);
       }}
       onEndReachedThreshold={3}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentPadding}
       ListHeaderComponent={
         <>

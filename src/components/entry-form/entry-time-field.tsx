@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices, useToday } from '@/hooks/use-app';
 import { useDateFormats } from '@/hooks/use-date-formats';
+import { usePickerState } from '@/hooks/use-picker-state';
 import { getDayNumber, getTimeOfDay, getTimestamp, moveToDay, type DayNumber } from '@/lib/days';
 import type { Timestamp } from '@/lib/model';
 
@@ -38,20 +39,14 @@ export function EntryTimeField({
   const { clock } = useServices();
   const today = useToday();
   const formats = useDateFormats();
-  const [openPicker, setOpenPicker] = useState<'date' | 'time' | null>(null);
+  const { openPicker, togglePicker, closePicker } = usePickerState();
   const day = value === null ? null : getDayNumber(value);
-  const closePicker = (): void => setOpenPicker(null);
 
   function selectDay(selectedDay: DayNumber): void {
     const now = clock.now();
     const timestamp = moveToDay(value ?? now, selectedDay);
     // The time of day carries over, and on today it may not have come yet.
     onChange(selectedDay === today ? Math.min(timestamp, now) : timestamp);
-  }
-
-  function togglePicker(picker: 'date' | 'time'): void {
-    Keyboard.dismiss();
-    setOpenPicker(openPicker === picker ? null : picker);
   }
 
   return (

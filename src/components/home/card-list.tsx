@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '@/constants/layout';
 import type { TrackerMatch } from '@/lib/tracker-search';
 
+import { SEARCH_LIST_PROPS } from '../layout/list-props';
 import { FLOATING_BUTTON_CLEARANCE } from './floating-add-button';
 
 export interface CardListProps {
@@ -13,8 +14,6 @@ export interface CardListProps {
   header: ReactElement;
   footer: ReactElement;
 }
-
-const FIXED_SCROLL_POSITION = { disabled: true };
 
 function CardGap(): ReactNode {
   return <View style={styles.gap} />;
@@ -32,6 +31,7 @@ export function CardList({
   useEffect(() => listRef.current?.scrollToTop(), [query]);
   return (
     <FlashList
+      {...SEARCH_LIST_PROPS}
       ref={listRef}
       testID="tracker-list"
       data={matches}
@@ -40,9 +40,6 @@ export function CardList({
       ItemSeparatorComponent={CardGap}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       contentContainerStyle={cardListStyles.content}
     />
   );

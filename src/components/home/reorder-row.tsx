@@ -6,7 +6,7 @@ import type { Tracker } from '@/lib/model';
 import { AppText } from '../base/app-text';
 import { Card } from '../base/card';
 import { IconTile } from '../base/tracker-icon';
-import { MOVE_ACTIONS } from '../tracker-card/tracker-card';
+import { MOVE_ACTIONS } from '../logging/accessibility-actions';
 
 interface ReorderRowProps {
   tracker: Tracker;

@@ -9,7 +9,7 @@ import { getOverviewTrackers, getWeekBoundaries } from '@/lib/overview';
 
 import { CardSegment } from '../base/card-segment';
 import { SectionLabel } from '../base/section-label';
-import { TAB_LIST_PROPS } from '../layout/tab-list-props';
+import { TAB_LIST_PROPS } from '../layout/list-props';
 import { TabTitle } from '../layout/tab-screen';
 import { TotalsSection } from './totals-section';
 import { TrackerWeeksRow } from './tracker-weeks-row';

@@ -1,8 +1,9 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { showToast } from '@/hooks/toast';
 import { useActions } from '@/hooks/use-app';
+import { useSingleFlight } from '@/hooks/use-single-flight';
 import type { ProductId } from '@/lib/premium/plans';
 import type { BillingErrorCode } from '@/services/billing';
 
@@ -30,18 +31,16 @@ export function useStoreRequests(): StoreRequests {
   const actions = useActions();
   const [activeRequest, setActiveRequest] = useState<RequestName | null>(null);
   const [purchaseNotice, setPurchaseNotice] = useState<Notice | null>(null);
-  // The second tap of a double tap can arrive before `activeRequest` renders.
-  const isRunning = useRef(false);
 
-  async function runRequest(name: RequestName, sendRequest: () => Promise<void>): Promise<void> {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    setActiveRequest(name);
-    setPurchaseNotice(null);
-    await sendRequest();
-    setActiveRequest(null);
-    isRunning.current = false;
-  }
+  // The second tap of a double tap can arrive before `activeRequest` renders.
+  const runRequest = useSingleFlight(
+    async (name: RequestName, sendRequest: () => Promise<void>) => {
+      setActiveRequest(name);
+      setPurchaseNotice(null);
+      await sendRequest();
+      setActiveRequest(null);
+    },
+  );
 
   async function purchase(productId: ProductId): Promise<void> {
     const result = await actions.purchase(productId);

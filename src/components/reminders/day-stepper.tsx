@@ -7,8 +7,8 @@ import { DEFAULT_MAX_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
 import { useTheme } from '@/hooks/use-theme';
 import { formatDayCount } from '@/lib/text';
 
+import { getFieldColors, getInputProps } from '../base/field-props';
 import { Icon } from '../base/icon';
-import { getInputProps } from '../base/input-props';
 import { Touchable } from '../base/touchable';
 
 const { fontFamily, fontSize } = TEXT_VARIANTS.label;
@@ -25,7 +25,6 @@ export function DayStepper({ value, hasError, onChange, ref }: DayStepperProps):
   const theme = useTheme();
   const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? theme.accent : theme.border;
   const dayCount = value ?? 0;
   const inputScale = Math.min(Math.max(fontScale, 1), DEFAULT_MAX_FONT_SCALE);
 
@@ -40,15 +39,7 @@ export function DayStepper({ value, hasError, onChange, ref }: DayStepperProps):
   }
 
   return (
-    <View
-      style={[
-        styles.frame,
-        {
-          backgroundColor: theme.card,
-          borderColor: hasError ? theme.destructive : validBorderColor,
-        },
-      ]}
-    >
+    <View style={[styles.frame, getFieldColors(theme, { isActive: isFocused, hasError })]}>
       <Touchable
         aria-label="One day fewer"
         disabled={dayCount <= 1}

@@ -5,6 +5,7 @@ import { LAYOUT } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-theme';
 
 import { AppText } from '../base/app-text';
+import { getFieldColors } from '../base/field-props';
 import { Touchable } from '../base/touchable';
 
 interface PickerPillProps {
@@ -23,10 +24,7 @@ export function PickerPill({ label, value, isOpen, onPress }: PickerPillProps): 
       aria-label={`${label}, ${value}`}
       aria-expanded={isOpen}
       onPress={onPress}
-      style={[
-        styles.pill,
-        { backgroundColor: theme.card, borderColor: isOpen ? theme.accent : theme.border },
-      ]}
+      style={[styles.pill, getFieldColors(theme, { isActive: isOpen })]}
     >
       <AppText variant="label">{value}</AppText>
     </Touchable>

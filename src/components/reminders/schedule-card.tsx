@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices, useToday } from '@/hooks/use-app';
 import { useDateFormats } from '@/hooks/use-date-formats';
+import { usePickerState } from '@/hooks/use-picker-state';
 import { getTimestamp } from '@/lib/days';
 import type { TrackerDraft } from '@/lib/drafts';
 import type { History } from '@/lib/history/history';
@@ -31,7 +32,7 @@ export function ScheduleCard({ draft, savedTracker, history }: ScheduleCardProps
   const { clock } = useServices();
   const today = useToday();
   const formats = useDateFormats();
-  const [openPicker, setOpenPicker] = useState<'date' | 'time' | null>(null);
+  const { openPicker, togglePicker, closePicker } = usePickerState();
   const {
     field: { ref },
     fieldState: { error },
@@ -48,12 +49,6 @@ export function ScheduleCard({ draft, savedTracker, history }: ScheduleCardProps
   const dayCount = schedule.reminderDays ?? 0;
   const time = parseReminderTime(schedule.reminderTime);
   const firstDay = getFirstRepeatDay(schedule, dayCount);
-  const closePicker = (): void => setOpenPicker(null);
-
-  function togglePicker(picker: 'date' | 'time'): void {
-    Keyboard.dismiss();
-    setOpenPicker(openPicker === picker ? null : picker);
-  }
 
   return (
     <Card style={styles.card}>

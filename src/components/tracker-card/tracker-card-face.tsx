@@ -10,6 +10,7 @@ import type { DueFields } from '@/lib/history/due';
 import type { History } from '@/lib/history/history';
 import { getTrackerStatus } from '@/lib/history/status';
 import type { Tracker } from '@/lib/model';
+import { joinLabelParts } from '@/lib/text';
 
 import { AppText } from '../base/app-text';
 import { Card } from '../base/card';
@@ -49,7 +50,7 @@ export function TrackerCardFace({
     history.lastDay === null ? null : formats.formatShortDate(history.lastDay, today);
   const dateCaption = isLastDayImplausible ? 'Check this date' : lastDate;
   const count = daysSince !== null && <CardCount daysSince={daysSince} isInline={isLargeText} />;
-  const label = [
+  const label = joinLabelParts([
     tracker.name,
     formatDaysSince(daysSince),
     dateCaption,
@@ -57,9 +58,7 @@ export function TrackerCardFace({
     intervalCaption,
     dueCaption,
     matchingNote,
-  ]
-    .filter(Boolean)
-    .join(', ');
+  ]);
 
   return (
     <Card

@@ -12,16 +12,11 @@ import { useTrackerPalette } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/model';
 
 import { CompletionAnimation } from '../completion/completion-animation';
-import { ACTIVATE_ACTIONS, LOG_ACTION } from '../logging/accessibility-actions';
+import { ACTIVATE_ACTIONS, LOG_ACTION, MOVE_ACTIONS } from '../logging/accessibility-actions';
 import { HoldFill } from '../logging/hold-fill';
 import { TrackerCardFace } from './tracker-card-face';
 
 const INNER_RADIUS = LAYOUT.cardRadius - 1;
-
-export const MOVE_ACTIONS = [
-  { name: 'moveUp', label: 'Move up' },
-  { name: 'moveDown', label: 'Move down' },
-];
 
 export interface TrackerCardProps {
   tracker: Tracker;

@@ -14,6 +14,7 @@ import { Button } from '../base/button';
 import { CardSegment } from '../base/card-segment';
 import { SectionLabel } from '../base/section-label';
 import { TextButton } from '../base/text-button';
+import { LIST_PROPS } from '../layout/list-props';
 import { ScreenFooter, useContentPadding } from '../layout/screen';
 import { ActiveLimitBanner } from './active-limit-banner';
 import { PreviewHeader } from './preview-header';
@@ -114,11 +115,11 @@ export function PreviewList({
   return (
     <>
       <FlashList
+        {...LIST_PROPS}
         data={[...createSection('issue', issueCount), ...createSection('tracker', plan.length)]}
         keyExtractor={({ kind, index }) => `${kind}-${index}`}
         getItemType={({ kind }) => kind}
         renderItem={renderItem}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentPadding}
         ListHeaderComponent={<PreviewHeader preview={preview} onOpenQuestion={onOpenQuestion} />}
       />

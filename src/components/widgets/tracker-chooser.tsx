@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LAYOUT } from '@/constants/layout';
+import { MIN_SEARCHABLE_TRACKER_COUNT } from '@/constants/limits';
 import type { DayNumber } from '@/lib/days';
 import { createTextMatcher, formatCount } from '@/lib/text';
 import { getWidgetCount } from '@/lib/widgets/count';
@@ -14,7 +15,6 @@ import { RadioRow } from '../base/radio-row';
 import { SearchField } from '../base/search-field';
 import { WidgetTile } from './widget-tile';
 
-const MIN_SEARCHABLE_COUNT = 9;
 /** The list is not virtualized, so a search finds the trackers past this count. */
 const MAX_ROW_COUNT = 40;
 
@@ -41,7 +41,7 @@ export function TrackerChooser({
 
   return (
     <View style={styles.container}>
-      {snapshot.length >= MIN_SEARCHABLE_COUNT && (
+      {snapshot.length >= MIN_SEARCHABLE_TRACKER_COUNT && (
         <SearchField label="Search trackers" value={query} onChangeText={setQuery} />
       )}
       <ListGroup>

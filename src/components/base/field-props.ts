@@ -1,4 +1,4 @@
-import { Platform, type TextInputProps } from 'react-native';
+import { Platform, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { DEFAULT_MAX_FONT_SCALE } from '@/constants/typography';
 import { setAlpha } from '@/lib/color';
@@ -14,5 +14,17 @@ export function getInputProps({ accent, colorScheme, textMuted }: Theme): TextIn
     // Android draws the highlight in exactly this color; iOS derives a translucent one.
     selectionColor: Platform.OS === 'android' ? setAlpha(accent, 0.3) : accent,
     selectionHandleColor: accent,
+  };
+}
+
+/** Returns the colors of a field's frame. `isActive` means focused, or with its picker open. */
+export function getFieldColors(
+  theme: Theme,
+  { isActive, hasError }: { isActive: boolean; hasError?: boolean },
+): ViewStyle {
+  const validBorderColor = isActive ? theme.accent : theme.border;
+  return {
+    backgroundColor: theme.card,
+    borderColor: hasError ? theme.destructive : validBorderColor,
   };
 }
