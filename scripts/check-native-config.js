@@ -23,7 +23,7 @@ const infoPlist = readFile('ios/Awhile/Info.plist');
 const manifest = readFile(`${ANDROID_MAIN}/AndroidManifest.xml`);
 const androidPackageNames = getLinkedPackageNames('android');
 
-function findAll(text, pattern) {
+function findAllMatches(text, pattern) {
   return [...text.matchAll(pattern)].map((match) => match[1]);
 }
 
@@ -60,7 +60,7 @@ test('iOS: the extension has every widget family and four slots', () => {
 for (const target of ['Awhile', 'ExpoWidgetsTarget']) {
   test(`iOS: the app group is the only entitlement of ${target}`, () => {
     const entitlements = readFile(`ios/${target}/${target}.entitlements`);
-    assert.deepEqual(findAll(entitlements, /<(?:key|string)>(.+?)</g), [
+    assert.deepEqual(findAllMatches(entitlements, /<(?:key|string)>(.+?)</g), [
       'com.apple.security.application-groups',
       'group.app.awhile',
     ]);
@@ -70,7 +70,7 @@ for (const target of ['Awhile', 'ExpoWidgetsTarget']) {
 test('iOS: there is no background mode, Live Activity or permission prompt', () => {
   assert.doesNotMatch(infoPlist, /UIBackgroundModes|NSSupportsLiveActivities/);
   // A build phase of expo-dev-client removes this description from release builds.
-  assert.deepEqual(findAll(infoPlist, /<key>(\w+UsageDescription)</g), [
+  assert.deepEqual(findAllMatches(infoPlist, /<key>(\w+UsageDescription)</g), [
     'NSLocalNetworkUsageDescription',
   ]);
 });
@@ -125,8 +125,11 @@ test('Android: the widgets have their icon font', () => {
 
 test('Android: every permission of the app and its npm libraries is allowed or blocked', () => {
   const manifests = [manifest, ...readLibraryManifests(androidPackageNames)].join('\n');
-  const declaredPermissions = findAll(manifests, /<uses-permission[^>]*?android:name="(.+?)"/g);
-  const blockedPermissions = findAll(manifest, /android:name="(.+?)" tools:node="remove"/g);
+  const declaredPermissions = findAllMatches(
+    manifests,
+    /<uses-permission[^>]*?android:name="(.+?)"/g,
+  );
+  const blockedPermissions = findAllMatches(manifest, /android:name="(.+?)" tools:node="remove"/g);
   const knownPermissions = [...ALLOWED_PERMISSIONS, ...blockedPermissions];
   assert.deepEqual(
     declaredPermissions.filter((name) => !knownPermissions.includes(name)),

@@ -17,7 +17,7 @@ import { preventHiddenOverflowScroll } from './hidden-overflow';
 import { addPageStyles } from './page-styles';
 import { suppressClicksAfterHolds } from './synthetic-clicks';
 
-const doNothing = (): void => undefined;
+const noop = (): void => undefined;
 
 /** Hands in a fake for each service that a browser lacks, and applies the URL parameters. */
 export async function createBrowserEnvironment(): Promise<DevEnvironment> {
@@ -60,7 +60,7 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
 
   return {
     services: {
-      appearance: { setOverride: doNothing, setRootColor: doNothing },
+      appearance: { setOverride: noop, setRootColor: noop },
       billing,
       clock,
       connectivity,
@@ -68,7 +68,7 @@ export async function createBrowserEnvironment(): Promise<DevEnvironment> {
       files,
       generateId: randomUUID,
       getLocaleSettings: getDeviceLocaleSettings,
-      haptics: { playSuccess: doNothing, playSelection: doNothing },
+      haptics: { playSuccess: noop, playSelection: noop },
       lifecycle: createDeviceLifecycle(),
       reminders,
       storage,

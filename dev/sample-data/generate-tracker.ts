@@ -17,7 +17,7 @@ export interface TrackerPlan {
 }
 
 /** Returns a deterministic generator of numbers from 0 up to 1 (Park-Miller). */
-export function createRandom(seed: number): () => number {
+export function createRandomGenerator(seed: number): () => number {
   let state = seed;
   return () => {
     state = (state * 48_271) % 2_147_483_647;

@@ -1,12 +1,12 @@
 import type { Timestamp } from '@/lib/model';
 import { findTemplate } from '@/lib/templates';
 
-import { createRandom, generateTracker } from './generate-tracker';
+import { createRandomGenerator, generateTracker } from './generate-tracker';
 import type { Dataset } from './load-dataset';
 
 const HISTORY_DAY_COUNT = 730;
 
-const ROUTINES = [
+const TRACKER_DEFINITIONS = [
   {
     id: 'change-bed-sheets',
     intervalDays: 14,
@@ -80,21 +80,23 @@ const ROUTINES = [
 
 /** A dozen trackers with two years of history. */
 export function generateHouseholdDataset(now: Timestamp): Dataset {
-  const getRandom = createRandom(20_260_101);
+  const getRandom = createRandomGenerator(20_260_101);
   return {
-    trackers: ROUTINES.map(({ hasReminder, ...routine }) => ({
+    trackers: TRACKER_DEFINITIONS.map(({ hasReminder, ...definition }) => ({
       ...generateTracker(
         {
-          ...routine,
-          template: findTemplate(routine.id)!,
-          entryCount: Math.ceil((HISTORY_DAY_COUNT - routine.daysSince) / routine.intervalDays),
+          ...definition,
+          template: findTemplate(definition.id)!,
+          entryCount: Math.ceil(
+            (HISTORY_DAY_COUNT - definition.daysSince) / definition.intervalDays,
+          ),
         },
         now,
         getRandom,
       ),
       ...(hasReminder && {
         reminderMode: 'afterDays',
-        reminderDays: routine.intervalDays + 2,
+        reminderDays: definition.intervalDays + 2,
         reminderTime: '09:00',
       }),
     })),

@@ -1,7 +1,7 @@
 import type { Timestamp } from '@/lib/model';
 import { TEMPLATES } from '@/lib/templates';
 
-import { createRandom, generateTracker } from './generate-tracker';
+import { createRandomGenerator, generateTracker } from './generate-tracker';
 import type { Dataset } from './load-dataset';
 
 const NOTES = [
@@ -17,7 +17,7 @@ export function generateLargeDataset(
   trackerCount: number = 200,
   entriesPerTracker: number = 250,
 ): Dataset {
-  const getRandom = createRandom(trackerCount + entriesPerTracker);
+  const getRandom = createRandomGenerator(trackerCount + entriesPerTracker);
   return {
     trackers: Array.from({ length: trackerCount }, (_, index) => {
       const template = TEMPLATES[index % TEMPLATES.length]!;

@@ -183,7 +183,7 @@ export type TrackerIconName = {
     keyof (typeof ICON_LABELS)[Key]['free'] | keyof (typeof ICON_LABELS)[Key]['premium'];
 }[Category];
 
-export interface TrackerIcon {
+export interface IconDefinition {
   name: TrackerIconName;
   label: string;
   category: Category;
@@ -193,7 +193,7 @@ export interface TrackerIcon {
 export const DEFAULT_TRACKER_ICON: TrackerIconName = 'calendar-check-outline';
 
 /** Every selectable icon, by category, free icons first. */
-export const TRACKER_ICONS: readonly TrackerIcon[] = CATEGORIES.flatMap((category) =>
+export const TRACKER_ICONS: readonly IconDefinition[] = CATEGORIES.flatMap((category) =>
   (['free', 'premium'] as const).flatMap((tier) =>
     Object.entries(ICON_LABELS[category][tier]).map(([name, label]) => ({
       name: name as TrackerIconName,

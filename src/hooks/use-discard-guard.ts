@@ -13,7 +13,7 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirm();
   const store = useAppStore();
-  const isLifted = useRef(false);
+  const isDisabled = useRef(false);
 
   useEffect(() => {
     if (!hasChanges) return;
@@ -23,7 +23,7 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
 
   usePreventRemove(hasChanges, async ({ data }) => {
     const shouldClose =
-      isLifted.current ||
+      isDisabled.current ||
       (await requestConfirmation({
         title: 'Discard changes?',
         message: "What you changed here hasn't been saved.",
@@ -35,6 +35,6 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
   });
 
   return () => {
-    isLifted.current = true;
+    isDisabled.current = true;
   };
 }

@@ -7,7 +7,7 @@ import type { LogTracker } from './use-log-tracker';
 
 interface StableOrder {
   trackers: readonly Tracker[];
-  logInPosition: LogTracker;
+  logWithStableOrder: LogTracker;
 }
 
 /** Keeps the order of `sortedTrackers` from the start of a log to the end of its animation. */
@@ -19,12 +19,12 @@ export function useStableOrder(
   const [activeLogCount, setActiveLogCount] = useState(0);
   if (activeLogCount === 0 && trackers !== sortedTrackers) setTrackers(sortedTrackers);
 
-  async function logInPosition(tracker: Tracker): Promise<Entry | null> {
+  async function logWithStableOrder(tracker: Tracker): Promise<Entry | null> {
     setActiveLogCount((count) => count + 1);
     const entry = await logTracker(tracker);
     setTimeout(() => setActiveLogCount((count) => count - 1), entry ? COMPLETION_DURATION_MS : 0);
     return entry;
   }
 
-  return { trackers, logInPosition };
+  return { trackers, logWithStableOrder };
 }

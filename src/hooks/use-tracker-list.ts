@@ -25,7 +25,10 @@ export interface TrackerList {
 export function useTrackerList(): TrackerList {
   const sortMode = useAppState((state) => state.settings.sortMode);
   const trackersById = useAppState((state) => state.trackers);
-  const { trackers, logInPosition } = useStableOrder(useSortedTrackers(sortMode), useLogTracker());
+  const { trackers, logWithStableOrder } = useStableOrder(
+    useSortedTrackers(sortMode),
+    useLogTracker(),
+  );
   const [requestedFilter, setRequestedFilter] = useState<TrackerFilter>({
     isArchive: false,
     category: null,
@@ -52,7 +55,7 @@ export function useTrackerList(): TrackerList {
     filter: { ...requestedFilter, category },
     categories,
     sortMode,
-    logTracker: logInPosition,
+    logTracker: logWithStableOrder,
     updateFilter: (changes) => setRequestedFilter((filter) => ({ ...filter, ...changes })),
   };
 }

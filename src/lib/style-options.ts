@@ -1,6 +1,6 @@
 import { CATEGORIES, CATEGORY_LABELS, type Category } from '@/constants/categories';
 import { FREE_COLORS, PREMIUM_COLORS, type TrackerColor } from '@/constants/tracker-colors';
-import { TRACKER_ICONS, type TrackerIcon } from '@/constants/tracker-icons';
+import { TRACKER_ICONS, type IconDefinition } from '@/constants/tracker-icons';
 
 import { createTextMatcher } from './text';
 
@@ -8,7 +8,7 @@ const SUGGESTED_PREMIUM_ICON_COUNT = 2;
 
 export interface IconSection {
   category: Category;
-  icons: TrackerIcon[];
+  icons: IconDefinition[];
 }
 
 /** Returns `count` icons of `category`. `pinnedName` comes first unless it is among them. */
@@ -16,7 +16,7 @@ export function getSuggestedIcons(
   category: Category,
   pinnedName: string,
   count: number,
-): TrackerIcon[] {
+): IconDefinition[] {
   const categoryIcons = TRACKER_ICONS.filter((icon) => icon.category === category);
   const freeIcons = categoryIcons
     .filter((icon) => !icon.isPremium)
@@ -27,7 +27,7 @@ export function getSuggestedIcons(
 }
 
 /** Glyph names add synonyms, such as "stove" for the oven, once their style suffixes are removed. */
-function getSearchText({ label, category, name }: TrackerIcon): string {
+function getSearchText({ label, category, name }: IconDefinition): string {
   return `${label} ${CATEGORY_LABELS[category]} ${name.replace(/-(outline|variant)/g, '')}`;
 }
 

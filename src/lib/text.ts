@@ -27,7 +27,7 @@ export function formatEntryCount(count: number): string {
 }
 
 /** Lowercases `text`, strips its accents and straightens its apostrophes, for search. */
-export function foldText(text: string): string {
+export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -37,10 +37,10 @@ export function foldText(text: string): string {
 
 /** Returns a predicate that is true for text that contains every word of `query`. */
 export function createTextMatcher(query: string): (text: string) => boolean {
-  const words = foldText(query).split(/\s+/);
+  const words = normalizeSearchText(query).split(/\s+/);
   return (text) => {
-    const foldedText = foldText(text);
-    return words.every((word) => foldedText.includes(word));
+    const normalizedText = normalizeSearchText(text);
+    return words.every((word) => normalizedText.includes(word));
   };
 }
 

@@ -1,13 +1,15 @@
 import {
   DEFAULT_TRACKER_ICON,
   TRACKER_ICONS,
-  type TrackerIcon,
+  type IconDefinition,
   type TrackerIconName,
 } from '@/constants/tracker-icons';
 
-const ICONS_BY_NAME = new Map<string, TrackerIcon>(TRACKER_ICONS.map((icon) => [icon.name, icon]));
+const ICONS_BY_NAME = new Map<string, IconDefinition>(
+  TRACKER_ICONS.map((icon) => [icon.name, icon]),
+);
 
-export function findTrackerIcon(name: string): TrackerIcon | undefined {
+export function findTrackerIcon(name: string): IconDefinition | undefined {
   return ICONS_BY_NAME.get(name);
 }
 

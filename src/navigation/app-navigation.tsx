@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/base/toast-host';
-import { FLOATING_BUTTON_CLEARANCE } from '@/components/home/floating-add-button';
+import { FLOATING_BUTTON_INSET } from '@/components/home/floating-add-button';
 import { LAYOUT } from '@/constants/layout';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -12,7 +12,7 @@ import { StackNavigator } from './stack-navigator';
 
 /** How far a toast floats above the safe area, to clear a route's bottom controls. */
 const TOAST_OFFSETS: Record<string, number> = {
-  Tabs: LAYOUT.tabBarHeight + FLOATING_BUTTON_CLEARANCE - 4,
+  Tabs: LAYOUT.tabBarHeight + FLOATING_BUTTON_INSET - 4,
   EditTracker: LAYOUT.buttonHeight + 36,
 };
 

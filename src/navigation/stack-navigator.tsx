@@ -27,12 +27,12 @@ import { TabNavigator } from './tab-navigator';
 const Stack = createNativeStackNavigator<StackParams>();
 
 /** A pushed screen, not a native modal, so that toasts and later pushes appear above it. */
-const RISING_SCREEN: NativeStackNavigationOptions = {
+const SLIDE_UP_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
   animationDuration: 300,
   gestureEnabled: false,
 };
-const SHEET_SCREEN: NativeStackNavigationOptions = {
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
   presentation: 'transparentModal',
   animation: 'fade',
   contentStyle: { backgroundColor: 'transparent' },
@@ -50,12 +50,12 @@ export function StackNavigator(): ReactNode {
       <Stack.Screen
         name="AddTracker"
         getComponent={() => AddTrackerScreen}
-        options={RISING_SCREEN}
+        options={SLIDE_UP_OPTIONS}
       />
       <Stack.Screen
         name="EditTracker"
         getComponent={() => EditTrackerScreen}
-        options={RISING_SCREEN}
+        options={SLIDE_UP_OPTIONS}
       />
       <Stack.Screen name="TrackerDetail" getComponent={() => TrackerDetailScreen} />
       <Stack.Screen
@@ -63,19 +63,19 @@ export function StackNavigator(): ReactNode {
         // Another entry gets a form of its own instead of new parameters for the open one.
         getId={({ params }) => `${params.trackerId}/${params.entryId ?? 'new'}`}
         getComponent={() => EditEntryScreen}
-        options={SHEET_SCREEN}
+        options={SHEET_OPTIONS}
       />
       <Stack.Screen
         name="ChooseTracker"
         getComponent={() => ChooseTrackerScreen}
-        options={RISING_SCREEN}
+        options={SLIDE_UP_OPTIONS}
       />
       <Stack.Screen name="ReorderTrackers" getComponent={() => ReorderTrackersScreen} />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="AnimationStyle" getComponent={() => AnimationStyleScreen} />
       <Stack.Screen name="Import" getComponent={() => ImportScreen} />
       <Stack.Screen name="WidgetSettings" getComponent={() => WidgetSettingsScreen} />
-      <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} options={RISING_SCREEN} />
+      <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} options={SLIDE_UP_OPTIONS} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />
       <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
       <Stack.Screen name="Terms" getComponent={() => TermsScreen} />

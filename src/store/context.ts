@@ -22,9 +22,9 @@ export interface StoreContext {
    * If it rejects, the result is `writeFailed` and the state is read back from storage, because a
    * multi-key write can have been applied in part.
    */
-  runAction<Value, Error>(
-    action: (repository: Repository, state: AppState) => Promise<Result<Value, Error>>,
-  ): Promise<Result<Value, Error | 'writeFailed'>>;
+  runAction<Value, Failure>(
+    action: (repository: Repository, state: AppState) => Promise<Result<Value, Failure>>,
+  ): Promise<Result<Value, Failure | 'writeFailed'>>;
   /** Resolves once every queued action has finished. */
   waitUntilIdle(): Promise<void>;
 }

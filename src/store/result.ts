@@ -7,8 +7,8 @@ export type ActionError =
   | 'recentlyLogged'
   | 'unreadableTracker';
 
-export type Result<Value = void, Error = ActionError> =
-  { ok: true; value: Value } | { ok: false; error: Error };
+export type Result<Value = void, Failure = ActionError> =
+  { ok: true; value: Value } | { ok: false; error: Failure };
 
 export const SUCCESS: Result<void, never> = { ok: true, value: undefined };
 
@@ -16,6 +16,6 @@ export function createSuccess<Value>(value: Value): Result<Value, never> {
   return { ok: true, value };
 }
 
-export function createFailure<const Error>(error: Error): Result<never, Error> {
+export function createFailure<const Failure>(error: Failure): Result<never, Failure> {
   return { ok: false, error };
 }

@@ -13,7 +13,7 @@ async function openPaywall(switches) {
   return services;
 }
 
-async function runAndRender(change) {
+async function applyChange(change) {
   act(change);
   await advanceTime();
 }
@@ -81,9 +81,9 @@ describe('an unavailable store', () => {
   test('follows the connection while the Paywall is open', async () => {
     const { connectivity } = await openPaywall();
 
-    await runAndRender(() => void (connectivity.isOffline = true));
+    await applyChange(() => void (connectivity.isOffline = true));
     expect(screen.getByText(UNAVAILABLE_MESSAGE)).toBeOnTheScreen();
-    await runAndRender(() => void (connectivity.isOffline = false));
+    await applyChange(() => void (connectivity.isOffline = false));
 
     expect(queryContinueButton()).toBeOnTheScreen();
   });
@@ -95,7 +95,7 @@ describe('a purchase', () => {
     const purchase = jest.spyOn(billing, 'purchase');
     const button = queryContinueButton();
 
-    await runAndRender(() => {
+    await applyChange(() => {
       fireEvent.press(button);
       fireEvent.press(button);
     });
@@ -169,7 +169,7 @@ describe('a pending purchase', () => {
   test('continues once it is approved', async () => {
     const billing = await startPendingPurchase();
 
-    await runAndRender(() => billing.approvePendingPurchase());
+    await applyChange(() => billing.approvePendingPurchase());
 
     expect(queryAddTrackerScreen()).toBeOnTheScreen();
   });
@@ -178,7 +178,7 @@ describe('a pending purchase', () => {
     const billing = await startPendingPurchase();
     await pressButton('Terms');
 
-    await runAndRender(() => billing.approvePendingPurchase());
+    await applyChange(() => billing.approvePendingPurchase());
     expect(screen.getByText('Terms of use')).toBeOnTheScreen();
     await pressButton('Back');
 

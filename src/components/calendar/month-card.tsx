@@ -58,7 +58,7 @@ export function MonthCard({
   // No entry can be dated before 1970.
   const canShowPrevious = month > 0;
   // Negative on a narrow phone, where the card extends into the screen margin.
-  const spareWidthPerSide = (width - MIN_CARD_WIDTH) / 2 - LAYOUT.screenMargin;
+  const extraWidthPerSide = (width - MIN_CARD_WIDTH) / 2 - LAYOUT.screenMargin;
 
   function showMonth(nextMonth: MonthNumber): void {
     const startDay = getMonthStartDay(nextMonth);
@@ -71,8 +71,8 @@ export function MonthCard({
       style={[
         styles.card,
         {
-          marginHorizontal: Math.min(spareWidthPerSide, 0),
-          paddingHorizontal: Math.min(Math.max(spareWidthPerSide, 0), MAX_CARD_PADDING),
+          marginHorizontal: Math.min(extraWidthPerSide, 0),
+          paddingHorizontal: Math.min(Math.max(extraWidthPerSide, 0), MAX_CARD_PADDING),
         },
       ]}
     >

@@ -19,7 +19,7 @@ const VELOCITY_PROJECTION_SECONDS = 0.1;
 const ENTER_DISTANCE = 120;
 /** The offset at which the month is fully transparent. */
 const FADE_DISTANCE = 260;
-const SETTLE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
+const RESET_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 
 interface MonthPagerProps {
   month: MonthNumber;
@@ -40,7 +40,7 @@ export function MonthPager({
 
   useLayoutEffect(() => {
     offset.set(Math.sign(month - previousMonthRef.current) * ENTER_DISTANCE);
-    offset.set(withTiming(0, SETTLE_TIMING));
+    offset.set(withTiming(0, RESET_TIMING));
     previousMonthRef.current = month;
   }, [month, offset]);
 
@@ -60,7 +60,7 @@ export function MonthPager({
       if (isSwipe && isSameDirection && (distance < 0 || canShowPrevious)) {
         scheduleOnRN(onChange, month - Math.sign(distance));
       } else {
-        offset.set(withTiming(0, SETTLE_TIMING));
+        offset.set(withTiming(0, RESET_TIMING));
       }
     });
 

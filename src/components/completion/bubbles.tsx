@@ -15,7 +15,7 @@ const BUBBLE_DURATION = 0.68;
 /** The phase at which a bubble starts to pop. */
 const POP_PHASE = 0.85;
 const BASE_RISE = 44;
-const WOBBLE = 5;
+const OSCILLATION_AMPLITUDE = 5;
 const BUBBLES: Particle[] = [
   { left: '62%', top: '92%', size: 36, delay: 0 },
   { left: '22%', top: '88%', size: 26, delay: 0.03 },
@@ -36,7 +36,7 @@ function Bubble({ progress, palette, particle, index }: ParticleProps): ReactNod
     return {
       opacity: interpolate(phase, [0, 0.15, POP_PHASE, 1], [0, 1, 1, 0]),
       transform: [
-        { translateX: WOBBLE * Math.sin(2 * Math.PI * phase + index) },
+        { translateX: OSCILLATION_AMPLITUDE * Math.sin(2 * Math.PI * phase + index) },
         { translateY: -(BASE_RISE + size) * easeOut(phase) },
         { scale: interpolate(phase, [0, 0.4, POP_PHASE, 1], [0.4, 1, 1, 1.45]) },
       ],

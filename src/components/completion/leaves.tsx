@@ -13,7 +13,7 @@ import {
 } from './effect';
 
 const LEAF_DURATION = 0.72;
-const DRIFT = { x: 84, y: 46, sway: 9 };
+const TRANSLATION = { x: 84, y: 46, amplitude: 9 };
 const LEAVES: Particle[] = [
   { left: '2%', top: '38%', size: 26, delay: 0 },
   { left: '42%', top: '2%', size: 22, delay: 0.02 },
@@ -31,12 +31,12 @@ function Leaf({ progress, palette, particle, index }: ParticleProps): ReactNode 
   const direction = index % 2 === 0 ? 1 : -1;
   const style = useAnimatedStyle(() => {
     const phase = getPhase(progress.get(), delay, LEAF_DURATION);
-    const sway = direction * Math.sin(2 * Math.PI * phase);
+    const oscillation = direction * Math.sin(2 * Math.PI * phase);
     return {
       opacity: getOpacity(phase, 0.7),
       transform: [
-        { translateX: DRIFT.x * easeOut(phase) },
-        { translateY: DRIFT.y * phase + DRIFT.sway * sway },
+        { translateX: TRANSLATION.x * easeOut(phase) },
+        { translateY: TRANSLATION.y * phase + TRANSLATION.amplitude * oscillation },
         { rotate: `${40 * index + 110 * direction * phase}deg` },
       ],
     };

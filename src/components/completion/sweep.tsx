@@ -20,7 +20,7 @@ export function Sweep({ progress, palette }: EffectProps): ReactNode {
     transform: [{ translateX: `${-100 + 150 * progress.get()}%` }],
   }));
   return (
-    <Animated.View style={[styles.carriage, style]}>
+    <Animated.View style={[styles.container, style]}>
       <View style={styles.band}>
         <LinearGradient
           colors={[setAlpha(palette.fill, 0), setAlpha(palette.fill, 0.3)]}
@@ -37,7 +37,7 @@ export function Sweep({ progress, palette }: EffectProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  carriage: { position: 'absolute', inset: 0, alignItems: 'flex-end', justifyContent: 'center' },
+  container: { position: 'absolute', inset: 0, alignItems: 'flex-end', justifyContent: 'center' },
   band: {
     width: 170,
     height: '220%',

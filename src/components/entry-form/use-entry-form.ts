@@ -43,11 +43,11 @@ export function useEntryForm(
       note: savedEntry?.note ?? '',
     },
   });
-  const liftDiscardGuard = useDiscardGuard(formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
 
   function handleResult(result: Result<unknown>, successMessage: string): void {
     if (!result.ok) return setSaveError(ERROR_MESSAGES[result.error]);
-    liftDiscardGuard();
+    disableDiscardGuard();
     navigation.goBack();
     showToast({ message: successMessage, tone: 'success' });
   }

@@ -6,7 +6,7 @@ import { LAYOUT } from '@/constants/layout';
 import type { TrackerMatch } from '@/lib/tracker-search';
 
 import { SEARCH_LIST_PROPS } from '../layout/list-props';
-import { FLOATING_BUTTON_CLEARANCE } from './floating-add-button';
+import { FLOATING_BUTTON_INSET } from './floating-add-button';
 
 export interface CardListProps {
   matches: readonly TrackerMatch[];
@@ -46,7 +46,7 @@ export function CardList({
 }
 
 export const cardListStyles = StyleSheet.create({
-  content: { paddingHorizontal: LAYOUT.screenMargin, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: { paddingHorizontal: LAYOUT.screenMargin, paddingBottom: FLOATING_BUTTON_INSET },
 });
 
 const styles = StyleSheet.create({ gap: { height: LAYOUT.cardGap } });

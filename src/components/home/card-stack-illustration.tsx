@@ -36,7 +36,7 @@ export function CardStackIllustration(): ReactNode {
         <View
           key={icon}
           style={[
-            styles.backing,
+            styles.cardBackground,
             { width, top, transform: [{ rotate }], backgroundColor: theme.background[1] },
           ]}
         >
@@ -55,7 +55,7 @@ export function CardStackIllustration(): ReactNode {
 
 const styles = StyleSheet.create({
   stack: { height: 214, alignItems: 'center' },
-  backing: { position: 'absolute', borderRadius: LAYOUT.cardRadius },
+  cardBackground: { position: 'absolute', borderRadius: LAYOUT.cardRadius },
   card: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   lines: { flex: 1, gap: 12 },
   nameLine: { width: '62%', height: 9, borderRadius: 5 },

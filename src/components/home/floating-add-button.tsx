@@ -10,7 +10,7 @@ import { Icon } from '../base/icon';
 import { Touchable } from '../base/touchable';
 
 /** Bottom padding that lets the last row of a list scroll clear of the button. */
-export const FLOATING_BUTTON_CLEARANCE = LAYOUT.floatingButtonSize + 2 * LAYOUT.screenMargin;
+export const FLOATING_BUTTON_INSET = LAYOUT.floatingButtonSize + 2 * LAYOUT.screenMargin;
 
 export function FloatingAddButton(): ReactNode {
   const { buttonFill } = useTheme();

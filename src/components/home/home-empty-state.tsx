@@ -10,21 +10,21 @@ import { Button } from '../base/button';
 import { TextButton } from '../base/text-button';
 import { UnreadableDataBanner } from '../launch/unreadable-data-banner';
 import { CardStackIllustration } from './card-stack-illustration';
-import { FLOATING_BUTTON_CLEARANCE, FloatingAddButton } from './floating-add-button';
+import { FLOATING_BUTTON_INSET, FloatingAddButton } from './floating-add-button';
 
 /** On a shorter screen, the illustration and the floating button would hide the other buttons. */
-const MIN_SPACIOUS_HEIGHT = 660;
+const MIN_ILLUSTRATION_SCREEN_HEIGHT = 660;
 
 export function HomeEmptyState(): ReactNode {
   const { height, fontScale } = useWindowDimensions();
-  const isSpacious = height / fontScale >= MIN_SPACIOUS_HEIGHT;
+  const hasEnoughHeight = height / fontScale >= MIN_ILLUSTRATION_SCREEN_HEIGHT;
   const navigation = useAppNavigation();
   const { openTemplates, openNewTrackerForm } = useAddTracker();
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
         <UnreadableDataBanner />
-        {isSpacious && <CardStackIllustration />}
+        {hasEnoughHeight && <CardStackIllustration />}
         <View style={styles.text}>
           <AppText role="heading" variant="title" isCentered>
             No trackers yet
@@ -41,7 +41,7 @@ export function HomeEmptyState(): ReactNode {
           style={styles.importButton}
         />
       </ScrollView>
-      {isSpacious && <FloatingAddButton />}
+      {hasEnoughHeight && <FloatingAddButton />}
     </>
   );
 }
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     gap: LAYOUT.cardGap,
     paddingHorizontal: LAYOUT.screenMargin,
     paddingTop: 32,
-    paddingBottom: FLOATING_BUTTON_CLEARANCE - 16,
+    paddingBottom: FLOATING_BUTTON_INSET - 16,
   },
   text: { gap: 8, paddingHorizontal: 16, paddingTop: 24, paddingBottom: 16 },
   importButton: { alignSelf: 'center' },

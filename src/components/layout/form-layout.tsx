@@ -6,7 +6,7 @@ import { LAYOUT } from '@/constants/layout';
 
 import { ScreenFooter } from './screen';
 
-const FIELD_CLEARANCE = 36;
+const FIELD_BOTTOM_MARGIN = 36;
 
 /** Scrolling fields above a footer. The focused field and the footer stay above the keyboard. */
 export function FormLayout({
@@ -23,7 +23,7 @@ export function FormLayout({
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight - coveredPadding + FIELD_CLEARANCE}
+        bottomOffset={footerHeight - coveredPadding + FIELD_BOTTOM_MARGIN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: LAYOUT.screenMargin, paddingBottom: 24 }}
       >

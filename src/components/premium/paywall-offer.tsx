@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LAYOUT } from '@/constants/layout';
 import type { PaywallReason } from '@/constants/routes';
 import { useAppState } from '@/hooks/use-app';
-import { getPaywallPitch } from '@/lib/premium/paywall-pitch';
+import { getPaywallHeading } from '@/lib/premium/paywall-heading';
 import { getPaymentTerms, PRODUCT_IDS, type ProductId } from '@/lib/premium/plans';
 import { selectActiveTrackers } from '@/store/selectors';
 
@@ -36,7 +36,7 @@ export function PaywallOffer({ reason, requests }: PaywallOfferProps): ReactNode
 
   return (
     <ScreenScrollView contentContainerStyle={styles.content}>
-      <PaywallHero {...getPaywallPitch(reason, activeTrackerCount)} />
+      <PaywallHero {...getPaywallHeading(reason, activeTrackerCount)} />
       {products === 'loading' && (
         <View accessible role="progressbar" aria-label="Loading plans" style={styles.plans}>
           {PRODUCT_IDS.map((id) => (

@@ -14,7 +14,7 @@ import type { Tracker } from '@/lib/model';
 import { CompletionAnimation } from '../completion/completion-animation';
 import { ACTIVATE_ACTIONS, LOG_ACTION, MOVE_ACTIONS } from '../logging/accessibility-actions';
 import { HoldFill } from '../logging/hold-fill';
-import { TrackerCardFace } from './tracker-card-face';
+import { TrackerCardView } from './tracker-card-view';
 
 const INNER_RADIUS = LAYOUT.cardRadius - 1;
 
@@ -63,7 +63,7 @@ export const TrackerCard = memo(function TrackerCard({
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false}>
-        <TrackerCardFace
+        <TrackerCardView
           testID="tracker-card"
           role="button"
           tracker={tracker}
@@ -82,7 +82,7 @@ export const TrackerCard = memo(function TrackerCard({
               borderRadius={INNER_RADIUS}
             />
           )}
-        </TrackerCardFace>
+        </TrackerCardView>
       </View>
     </GestureDetector>
   );

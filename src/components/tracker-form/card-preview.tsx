@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { getValidReminderDays, type TrackerDraft } from '@/lib/drafts';
 import type { Tracker } from '@/lib/model';
 
-import { TrackerCardFace } from '../tracker-card/tracker-card-face';
+import { TrackerCardView } from '../tracker-card/tracker-card-view';
 import { useDraftHistory } from './use-draft-history';
 
 export function CardPreview({ tracker }: { tracker: Tracker | undefined }): ReactNode {
@@ -24,5 +24,5 @@ export function CardPreview({ tracker }: { tracker: Tracker | undefined }): Reac
     archived: tracker?.archived ?? false,
     snoozedUntil: tracker?.snoozedUntil ?? null,
   };
-  return <TrackerCardFace testID="card-preview" tracker={previewTracker} history={history} />;
+  return <TrackerCardView testID="card-preview" tracker={previewTracker} history={history} />;
 }

@@ -12,7 +12,7 @@ import { OptionButton } from '../base/option-button';
 
 const SWATCH_SIZE = 36;
 /** The touch targets extend into the screen margin, so that the circles align with the fields. */
-const OVERHANG = 5;
+const MARGIN_OVERLAP = 5;
 const NARROW_COLUMN_COUNT = 6;
 
 interface ColorSwatchesProps {
@@ -29,7 +29,7 @@ export function ColorSwatches({
   onSelect,
 }: ColorSwatchesProps): ReactNode {
   const theme = useTheme();
-  const rowWidth = useWindowDimensions().width - 2 * (LAYOUT.screenMargin - OVERHANG);
+  const rowWidth = useWindowDimensions().width - 2 * (LAYOUT.screenMargin - MARGIN_OVERLAP);
   const columnCount =
     rowWidth >= FREE_COLORS.length * LAYOUT.touchTarget ? FREE_COLORS.length : NARROW_COLUMN_COUNT;
   return (
@@ -57,7 +57,7 @@ export function ColorSwatches({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -OVERHANG },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -MARGIN_OVERLAP },
   target: { alignItems: 'center' },
   swatch: {
     width: SWATCH_SIZE,

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import type { TrackerIcon } from '@/constants/tracker-icons';
+import type { IconDefinition } from '@/constants/tracker-icons';
 import { useAppState } from '@/hooks/use-app';
 import { usePremiumGate } from '@/hooks/use-premium-gate';
 import type { TrackerDraft } from '@/lib/drafts';
@@ -29,11 +29,11 @@ export function IconField({ savedIcon }: { savedIcon: string | undefined }): Rea
   const suggestedIcons = getSuggestedIcons(category, pinnedName, columnCount);
   if (!suggestedIcons.some(({ name }) => name === selectedName)) setPinnedName(selectedName);
 
-  function isLocked(icon: TrackerIcon): boolean {
+  function isLocked(icon: IconDefinition): boolean {
     return icon.isPremium && !isPremium && icon.name !== savedIcon;
   }
 
-  async function selectIcon(icon: TrackerIcon): Promise<void> {
+  async function selectIcon(icon: IconDefinition): Promise<void> {
     setIsSheetOpen(false);
     if (!isLocked(icon) || (await requirePremium('icon'))) field.onChange(icon.name);
   }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LAYOUT } from '@/constants/layout';
-import type { TrackerIcon as IconDefinition } from '@/constants/tracker-icons';
+import type { IconDefinition } from '@/constants/tracker-icons';
 import { useTheme, useTrackerPalette } from '@/hooks/use-theme';
 
 import { LockBadge } from '../base/lock-badge';

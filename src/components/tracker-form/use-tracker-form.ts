@@ -44,11 +44,11 @@ export function useTrackerForm(
     ),
   });
   const hasChanges = form.formState.isDirty;
-  const liftDiscardGuard = useDiscardGuard(hasChanges);
+  const disableDiscardGuard = useDiscardGuard(hasChanges);
 
   /** Shows the error of a failed `result`, or lifts the guard so that the screen can close. */
   function checkResult(result: Result<unknown>): boolean {
-    if (result.ok) liftDiscardGuard();
+    if (result.ok) disableDiscardGuard();
     else setSaveError(ERROR_MESSAGES[result.error]);
     return result.ok;
   }

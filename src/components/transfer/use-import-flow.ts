@@ -11,7 +11,7 @@ import type { ProgressOptions } from '@/store/transfer/time-slices';
 import type { ImportPreview } from '@/store/transfer/transfer-actions';
 
 /** The part of the reading progress that parsing takes. The preview takes the rest. */
-const PARSE_SHARE = 0.4;
+const PARSE_PROGRESS_FRACTION = 0.4;
 
 /** The picked file and the answers given for it. */
 export interface ImportSession {
@@ -43,13 +43,13 @@ export function useImportFlow(): ImportFlow {
   const actions = useActions();
   const { files } = useServices();
   const [step, setStep] = useState<ImportStep>({ kind: 'start' });
-  const reading = useRef<AbortController | null>(null);
+  const abortControllerRef = useRef<AbortController | null>(null);
 
   function startReading(): AbortSignal {
-    reading.current?.abort();
-    reading.current = new AbortController();
+    abortControllerRef.current?.abort();
+    abortControllerRef.current = new AbortController();
     setStep({ kind: 'reading', progress: 0 });
-    return reading.current.signal;
+    return abortControllerRef.current.signal;
   }
 
   function createProgressOptions(signal: AbortSignal, start: number, end: number): ProgressOptions {
@@ -63,7 +63,7 @@ export function useImportFlow(): ImportFlow {
   }
 
   async function loadPreview(session: ImportSession, signal: AbortSignal): Promise<void> {
-    const options = createProgressOptions(signal, PARSE_SHARE, 1);
+    const options = createProgressOptions(signal, PARSE_PROGRESS_FRACTION, 1);
     const result = await actions.previewImport(session.source, session.choices, options);
     if (signal.aborted) return;
     if (!result.ok) setStep({ kind: 'refused', refusal: result.error });
@@ -75,7 +75,7 @@ export function useImportFlow(): ImportFlow {
   async function readFile(file: PickedFile | null): Promise<void> {
     if (!file) return;
     const signal = startReading();
-    const options = createProgressOptions(signal, 0, PARSE_SHARE);
+    const options = createProgressOptions(signal, 0, PARSE_PROGRESS_FRACTION);
     const result = await actions.openImportFile(file, options);
     if (signal.aborted) return;
     if (result.ok) await loadPreview({ source: result.value, choices: {} }, signal);
@@ -85,7 +85,7 @@ export function useImportFlow(): ImportFlow {
   const handleFirstPick = useEffectEvent(readFile);
   useEffect(() => {
     void files.pickFile().then((file) => handleFirstPick(file));
-    return () => reading.current?.abort();
+    return () => abortControllerRef.current?.abort();
   }, [files]);
 
   return {
@@ -94,7 +94,7 @@ export function useImportFlow(): ImportFlow {
     chooseFile: () => files.pickFile().then(readFile),
 
     cancelReading() {
-      reading.current?.abort();
+      abortControllerRef.current?.abort();
       setStep({ kind: 'start' });
     },
 

@@ -10,7 +10,7 @@ import type { WidgetTracker } from '@/lib/widgets/snapshot';
 import { TrackerIcon } from '../base/tracker-icon';
 import { PreviewText } from './preview-text';
 
-const PLATTER_COLOR = '#00000033';
+const ACCESSORY_BACKGROUND_COLOR = '#00000033';
 
 /** A picture of the inline, circular and rectangular widgets on a wallpaper. */
 export function LockScreenPreview({ tracker }: { tracker: WidgetTracker }): ReactNode {
@@ -33,7 +33,7 @@ export function LockScreenPreview({ tracker }: { tracker: WidgetTracker }): Reac
           {count.summary} · {tracker.name}
         </PreviewText>
       </View>
-      <View style={styles.platters}>
+      <View style={styles.accessoryRow}>
         <View style={styles.circular}>
           {icon}
           <PreviewText size={count.compact.length > 4 ? 15 : 19} weight="700" tone="onFill">
@@ -59,14 +59,14 @@ export function LockScreenPreview({ tracker }: { tracker: WidgetTracker }): Reac
 const styles = StyleSheet.create({
   wallpaper: { alignItems: 'center', gap: 14, padding: 18, borderRadius: 24 },
   line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 5 },
-  platters: { maxWidth: '100%', flexDirection: 'row', gap: 12 },
+  accessoryRow: { maxWidth: '100%', flexDirection: 'row', gap: 12 },
   circular: {
     width: 68,
     height: 68,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 34,
-    backgroundColor: PLATTER_COLOR,
+    backgroundColor: ACCESSORY_BACKGROUND_COLOR,
   },
   rectangular: {
     flexShrink: 1,
@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     gap: 3,
     paddingHorizontal: 14,
     borderRadius: 16,
-    backgroundColor: PLATTER_COLOR,
+    backgroundColor: ACCESSORY_BACKGROUND_COLOR,
   },
 });

@@ -7,7 +7,7 @@ import type { WidgetData } from '@/lib/widgets/snapshot';
 
 import { ListGroup, ListRow } from '../base/list-group';
 import { Sheet } from '../base/sheet';
-import { TrackerChooser } from './tracker-chooser';
+import { WidgetTrackerChooser } from './widget-tracker-chooser';
 import { WidgetTile } from './widget-tile';
 
 function formatSlotName(slotIndex: number): string {
@@ -47,7 +47,7 @@ export function SlotList({ data }: { data: WidgetData }): ReactNode {
       </ListGroup>
       {openSlotIndex !== null && (
         <Sheet title={formatSlotName(openSlotIndex)} onClose={() => setOpenSlotIndex(null)}>
-          <TrackerChooser
+          <WidgetTrackerChooser
             snapshot={data.snapshot}
             today={today}
             selectedId={assignments[openSlotIndex] ?? null}

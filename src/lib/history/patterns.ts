@@ -7,9 +7,9 @@ import { getIntervals, getMedian } from './intervals';
 
 export const MIN_PATTERN_ENTRY_COUNT = 6;
 const MIN_WEEKDAY_DATE_COUNT = 5;
-const MIN_DAY_PART_SHARE = 0.6;
+const MIN_DAY_PART_RATIO = 0.6;
 const TREND_INTERVAL_COUNT = 5;
-const MIN_TREND_SHARE = 0.2;
+const MIN_TREND_RATIO = 0.2;
 const MIN_TREND_DAYS = 2;
 /** Import stores a date without a time as exactly noon. */
 const UNKNOWN_TIME_MS = NOON.hours * millisecondsInHour;
@@ -48,7 +48,7 @@ function findUsualWeekday(weekdayCounts: readonly number[]): number | null {
 function findUsualDayPart(dayPartCounts: Record<DayPart, number>): DayPart | null {
   const entryCount = Object.values(dayPartCounts).reduce((sum, count) => sum + count);
   if (entryCount < MIN_PATTERN_ENTRY_COUNT) return null;
-  return DAY_PARTS.find((part) => dayPartCounts[part] / entryCount >= MIN_DAY_PART_SHARE) ?? null;
+  return DAY_PARTS.find((part) => dayPartCounts[part] / entryCount >= MIN_DAY_PART_RATIO) ?? null;
 }
 
 function getTrend(entries: readonly Entry[]): Trend | null {
@@ -57,7 +57,7 @@ function getTrend(entries: readonly Entry[]): Trend | null {
   const previousMedian = getMedian(intervals.slice(0, TREND_INTERVAL_COUNT));
   const recentMedian = getMedian(intervals.slice(TREND_INTERVAL_COUNT));
   const changeDays = Math.abs(recentMedian - previousMedian);
-  const isSame = changeDays < MIN_TREND_DAYS || changeDays / previousMedian < MIN_TREND_SHARE;
+  const isSame = changeDays < MIN_TREND_DAYS || changeDays / previousMedian < MIN_TREND_RATIO;
   const direction = recentMedian > previousMedian ? 'longer' : 'shorter';
   return { direction: isSame ? 'same' : direction, previousMedian, recentMedian };
 }

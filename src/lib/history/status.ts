@@ -31,14 +31,14 @@ export function getTrackerStatus(
   const due = getDue(tracker, history, today);
   const snoozeEndDay = getSnoozeEndDay(tracker, today);
   const daysSince = getDaysSinceLastEntry(history, today);
-  const common = {
+  const commonFields = {
     daysSince,
     isLastDayImplausible: lastDay !== null && isImplausibleDay(lastDay, today),
   };
 
   if (due === null || daysSince === null) {
     return {
-      ...common,
+      ...commonFields,
       progress: null,
       intervalCaption:
         daysSince === null ? null : `${formatRemainingLogs(entries.length)} for an estimate`,
@@ -49,7 +49,7 @@ export function getTrackerStatus(
 
   const hasInterval = due.intervalDays > 0;
   return {
-    ...common,
+    ...commonFields,
     progress: hasInterval ? getProgress(daysSince, due.intervalDays) : null,
     intervalCaption: formatDueInterval(due),
     dueCaption: hasInterval || due.isSnoozed ? formatDueStatus(due, today, formats) : null,

@@ -7,24 +7,24 @@ export interface AmbiguousDate extends Record<DateOrder, DayNumber> {
   text: string;
 }
 
-export interface DateOrderEvidence {
+export interface DateOrderDetection {
   /** The order that the dates prove, or `null` if they prove none or both. */
-  provenOrder: DateOrder | null;
+  detectedOrder: DateOrder | null;
   /** The first date that has two readings, or `null` if the order changes no date. */
   example: AmbiguousDate | null;
 }
 
-export function* findDateOrder(dateTexts: readonly string[]): Job<DateOrderEvidence> {
-  const provenOrders = new Set<DateOrder>();
+export function* detectDateOrder(dateTexts: readonly string[]): Job<DateOrderDetection> {
+  const detectedOrders = new Set<DateOrder>();
   let example: AmbiguousDate | null = null;
   yield* visitItems(dateTexts, (text) => {
     if (!isYearLastDate(text)) return;
     const dayFirst = parseDateText(text, 'dayFirst')?.day;
     const monthFirst = parseDateText(text, 'monthFirst')?.day;
     if (dayFirst === monthFirst) return;
-    if (monthFirst === undefined) provenOrders.add('dayFirst');
-    else if (dayFirst === undefined) provenOrders.add('monthFirst');
+    if (monthFirst === undefined) detectedOrders.add('dayFirst');
+    else if (dayFirst === undefined) detectedOrders.add('monthFirst');
     else example ??= { text, dayFirst, monthFirst };
   });
-  return { provenOrder: provenOrders.size === 1 ? [...provenOrders][0]! : null, example };
+  return { detectedOrder: detectedOrders.size === 1 ? [...detectedOrders][0]! : null, example };
 }

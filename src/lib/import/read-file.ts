@@ -2,7 +2,7 @@ import { scaleJob, type Job } from '../job';
 import type { Timestamp } from '../model';
 import { parseTable, type Table } from './parse-table';
 import { parseJsonExport, readJsonExport, type JsonExport } from './read-json';
-import { readTable, type Question, type Reading, type TableChoices } from './read-table';
+import { readTable, type Question, type DatasetResult, type TableChoices } from './read-table';
 import { assertWithinLimits, RefusalError, type RefusalReason } from './refusal';
 
 /** A parsed file. It is read again after each answer to a question. */
@@ -45,7 +45,7 @@ export function* readSource(
   source: ImportSource,
   choices: TableChoices,
   now: Timestamp,
-): Job<Reading | Question> {
+): Job<DatasetResult | Question> {
   if ('table' in source) return yield* readTable(source.table, choices, now);
   const dataset = yield* readJsonExport(source.jsonExport, now);
   return { kind: 'dataset', dataset, answeredQuestions: [] };

@@ -3,7 +3,7 @@ import type { Timestamp } from '../model';
 import { readEntryTime } from './cell-values';
 import { findColumns, getTableFormat, type Columns } from './columns';
 import type { ImportDataset } from './dataset';
-import { findDateOrder, type AmbiguousDate } from './date-order';
+import { detectDateOrder, type AmbiguousDate } from './date-order';
 import { parseDateText, parseDateTextInAnyOrder, type DateOrder } from './date-text';
 import type { Table, TableRow } from './parse-table';
 import { getCell, readEntryRows, type ReadRowTime } from './read-entry-rows';
@@ -31,7 +31,7 @@ export interface DateOrderQuestion {
 
 export type Question = ColumnQuestion | DateOrderQuestion;
 
-export interface Reading {
+export interface DatasetResult {
   kind: 'dataset';
   dataset: ImportDataset;
   /** The questions whose answers gave `dataset`, which the user can reopen. */
@@ -50,7 +50,7 @@ export function* readTable(
   table: Table,
   choices: TableChoices,
   now: Timestamp,
-): Job<Reading | Question> {
+): Job<DatasetResult | Question> {
   const { header, rows } = table;
   if (rows.length === 0) {
     const dataset: ImportDataset = { format: 'table', trackers: [], issues: [] };
@@ -67,8 +67,8 @@ export function* readTable(
   if (columns.name === null && !isLoop) return columnQuestion;
 
   const dateTexts = rows.map((row) => getDateText(row, columns));
-  const { provenOrder, example } = yield* scaleJob(findDateOrder(dateTexts), 0, 0.2);
-  const dateOrder = choices.dateOrder ?? provenOrder;
+  const { detectedOrder, example } = yield* scaleJob(detectDateOrder(dateTexts), 0, 0.2);
+  const dateOrder = choices.dateOrder ?? detectedOrder;
   const dateOrderQuestion: Question | null = example && { kind: 'dateOrder', example, dateOrder };
   if (dateOrderQuestion && dateOrder === null) return dateOrderQuestion;
 

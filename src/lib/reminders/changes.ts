@@ -68,8 +68,8 @@ export function assignNotificationIds(
   trackers: Iterable<Tracker>,
   pending: readonly ScheduledReminder[],
 ): Tracker[] {
-  const latestFirst = [...pending].sort((a, b) => b.fireAt - a.fireAt);
-  const nextIds = new Map(latestFirst.map(({ trackerId, id }) => [trackerId, id]));
+  const descendingReminders = [...pending].sort((a, b) => b.fireAt - a.fireAt);
+  const nextIds = new Map(descendingReminders.map(({ trackerId, id }) => [trackerId, id]));
   return [...trackers].flatMap((tracker) => {
     const notificationId = nextIds.get(tracker.id) ?? null;
     return notificationId === tracker.notificationId ? [] : { ...tracker, notificationId };

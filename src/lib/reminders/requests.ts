@@ -35,7 +35,7 @@ export function buildRequest({ tracker, history, fireAt }: Occurrence): Reminder
 }
 
 /** The id breaks ties, so that the selection does not depend on the order of the stored keys. */
-function selectSoonest(occurrences: Occurrence[], maxCount: number): Occurrence[] {
+function selectEarliestOccurrences(occurrences: Occurrence[], maxCount: number): Occurrence[] {
   return occurrences
     .sort((a, b) => a.fireAt - b.fireAt || (a.tracker.id < b.tracker.id ? -1 : 1))
     .slice(0, maxCount);
@@ -52,14 +52,14 @@ export function getExpectedRequests(
     return fireTimes.map((fireAt) => ({ tracker, history, fireAt }));
   }
 
-  const nextOccurrences = selectSoonest(
+  const nextOccurrences = selectEarliestOccurrences(
     [...trackers.values()]
       .filter(hasActiveReminder)
       .flatMap((tracker) => getOccurrences(tracker, 1)),
     MAX_PENDING_COUNT,
   );
   const remainingCount = MAX_PENDING_COUNT - nextOccurrences.length;
-  const laterOccurrences = selectSoonest(
+  const laterOccurrences = selectEarliestOccurrences(
     nextOccurrences.flatMap(({ tracker }) => getOccurrences(tracker, 1 + remainingCount).slice(1)),
     remainingCount,
   );

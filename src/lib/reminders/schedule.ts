@@ -66,8 +66,8 @@ function* generateReminderDays(
   const elapsedDays = Math.max(today, snoozeEndDay, firstDay) - firstDay;
   const nextDay = firstDay + Math.ceil(elapsedDays / reminderDays) * reminderDays;
   const previousDay = nextDay - reminderDays;
-  const isPreviousUnanswered = previousDay >= firstDay && previousDay > (history.lastDay ?? -1);
-  if (isPreviousUnanswered && snoozeEndDay >= today && snoozeEndDay < nextDay) yield snoozeEndDay;
+  const isPreviousUnlogged = previousDay >= firstDay && previousDay > (history.lastDay ?? -1);
+  if (isPreviousUnlogged && snoozeEndDay >= today && snoozeEndDay < nextDay) yield snoozeEndDay;
   for (let day = nextDay; ; day += reminderDays) {
     if (!hasEntryOnDay(history, day)) yield day;
   }

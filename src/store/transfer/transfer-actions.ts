@@ -8,7 +8,7 @@ import {
   type ImportSummary,
 } from '@/lib/import/plan-import';
 import { parseFile, readSource, type ImportSource } from '@/lib/import/read-file';
-import type { Question, Reading, TableChoices } from '@/lib/import/read-table';
+import type { Question, DatasetResult, TableChoices } from '@/lib/import/read-table';
 import { getRefusal, MAX_FILE_BYTE_COUNT, RefusalError, type Refusal } from '@/lib/import/refusal';
 import { scaleJob, type Job } from '@/lib/job';
 import type { PickedFile } from '@/services/files';
@@ -21,7 +21,7 @@ import { commitPlan } from './commit-plan';
 import { repairPlaceholders } from './repair-placeholders';
 import { createCheckpoint, runJobInSlices, type ProgressOptions } from './time-slices';
 
-export interface ImportPreview extends Reading {
+export interface ImportPreview extends DatasetResult {
   plan: ImportPlan;
 }
 
@@ -58,10 +58,10 @@ export function createTransferActions(context: StoreContext): TransferActions {
     source: ImportSource,
     choices: TableChoices,
   ): Job<ImportPreview | Question> {
-    const reading = yield* scaleJob(readSource(source, choices, clock.now()), 0, 0.7);
-    if (reading.kind !== 'dataset') return reading;
-    const planJob = planImport(reading.dataset, store.getState(), clock.now(), generateId);
-    return { ...reading, plan: yield* scaleJob(planJob, 0.7, 1) };
+    const result = yield* scaleJob(readSource(source, choices, clock.now()), 0, 0.7);
+    if (result.kind !== 'dataset') return result;
+    const planJob = planImport(result.dataset, store.getState(), clock.now(), generateId);
+    return { ...result, plan: yield* scaleJob(planJob, 0.7, 1) };
   }
 
   return {

@@ -8,7 +8,7 @@ import { AppText } from '@/components/base/app-text';
 import { FieldError } from '@/components/base/field-error';
 import { IconButton } from '@/components/base/icon-button';
 import { Background } from '@/components/layout/background';
-import { TrackerChooser } from '@/components/widgets/tracker-chooser';
+import { WidgetTrackerChooser } from '@/components/widgets/widget-tracker-chooser';
 import { LAYOUT } from '@/constants/layout';
 import { ERROR_MESSAGES } from '@/hooks/toast';
 import { ThemeContext } from '@/hooks/use-theme';
@@ -82,7 +82,7 @@ export function ConfigurationScreen({
               >
                 <FieldError message={errorMessage} />
                 {configuration && (
-                  <TrackerChooser
+                  <WidgetTrackerChooser
                     snapshot={configuration.data.snapshot}
                     today={configuration.today}
                     selectedId={configuration.chosenTrackerId}

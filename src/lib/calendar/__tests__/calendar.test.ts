@@ -24,7 +24,7 @@ function getSummary(day, data) {
   return getDaySummaries(month, data)[day - getMonthStartDay(month)];
 }
 
-function describeRows(day, data) {
+function formatAgendaRows(day, data) {
   return getAgendaRows(day, data).map(({ kind, tracker }) => `${kind} ${tracker?.id ?? ''}`.trim());
 }
 
@@ -135,7 +135,7 @@ describe('agenda', () => {
       early: { timestamps: [getTimeDaysAgo(0, '06:00')] },
     });
 
-    expect(describeRows(TODAY, data)).toEqual([
+    expect(formatAgendaRows(TODAY, data)).toEqual([
       'entry early',
       'entry late',
       'estimate due',
@@ -145,7 +145,7 @@ describe('agenda', () => {
   });
 
   test('does not list a past due date on its day', () => {
-    expect(describeRows(TODAY - 3, buildData({ past: defineTracker([18, 13, 8]) }))).toEqual([
+    expect(formatAgendaRows(TODAY - 3, buildData({ past: defineTracker([18, 13, 8]) }))).toEqual([
       'emptyDay',
       'upcomingHeading',
       'upcoming past',

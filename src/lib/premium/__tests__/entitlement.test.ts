@@ -1,4 +1,4 @@
-import { applyStoreAnswer, FREE_ENTITLEMENT, hasPremium } from '../entitlement';
+import { applyStoreResponse, FREE_ENTITLEMENT, hasPremium } from '../entitlement';
 
 const SEVEN_DAYS_MS = 7 * 24 * 3_600_000;
 const YEARLY = { isPremium: true, source: 'yearly', expiresAt: 500, checkedAt: 1000 };
@@ -17,22 +17,24 @@ describe('hasPremium', () => {
   });
 });
 
-describe('applyStoreAnswer', () => {
-  const buildFreeAnswer = (checkedAt) => ({ ...FREE_ENTITLEMENT, checkedAt });
+describe('applyStoreResponse', () => {
+  const buildFreeResponse = (checkedAt) => ({ ...FREE_ENTITLEMENT, checkedAt });
 
-  test('a newer answer replaces the cache', () => {
-    expect(applyStoreAnswer(YEARLY, buildFreeAnswer(2000), 2000)).toEqual(buildFreeAnswer(2000));
+  test('a newer response replaces the cache', () => {
+    expect(applyStoreResponse(YEARLY, buildFreeResponse(2000), 2000)).toEqual(
+      buildFreeResponse(2000),
+    );
   });
 
-  test('an answer requested before the cached one is ignored', () => {
-    expect(applyStoreAnswer(YEARLY, buildFreeAnswer(999), 2000)).toBe(YEARLY);
+  test('a response requested before the cached one is ignored', () => {
+    expect(applyStoreResponse(YEARLY, buildFreeResponse(999), 2000)).toBe(YEARLY);
   });
 
-  test('an answer replaces the cache after the clock is set back', () => {
-    expect(applyStoreAnswer(YEARLY, buildFreeAnswer(10), 20)).toEqual(buildFreeAnswer(10));
+  test('a response replaces the cache after the clock is set back', () => {
+    expect(applyStoreResponse(YEARLY, buildFreeResponse(10), 20)).toEqual(buildFreeResponse(10));
   });
 
-  test('a free answer creates no cache', () => {
-    expect(applyStoreAnswer(null, buildFreeAnswer(2000), 2000)).toBeNull();
+  test('a free response creates no cache', () => {
+    expect(applyStoreResponse(null, buildFreeResponse(2000), 2000)).toBeNull();
   });
 });

@@ -22,7 +22,7 @@ describe('while offline', () => {
   test.each([
     [7 * DAY_MS, true],
     [7 * DAY_MS + 1, false],
-  ])('a launch %d ms after the last answer has isPremium %s', async (elapsedMs, expected) => {
+  ])('a launch %d ms after the last response has isPremium %s', async (elapsedMs, expected) => {
     const app = await startOfflineSubscriber();
     jest.setSystemTime(Date.now() + elapsedMs);
 
@@ -32,7 +32,7 @@ describe('while offline', () => {
   test.each([
     [7 * DAY_MS, true],
     [7 * DAY_MS + 1, false],
-  ])('a foreground %d ms after the last answer has isPremium %s', async (elapsedMs, expected) => {
+  ])('a foreground %d ms after the last response has isPremium %s', async (elapsedMs, expected) => {
     const { services, getState } = await startOfflineSubscriber();
     jest.setSystemTime(Date.now() + elapsedMs);
 
@@ -49,7 +49,7 @@ describe('while offline', () => {
     expect(getState().isPremium).toBe(false);
   });
 
-  test('an empty answer leaves the cache unchanged', async () => {
+  test('an empty response leaves the cache unchanged', async () => {
     const { services, getState } = await startOfflineSubscriber();
     const { entitlement } = getState();
     Object.assign(services.billing, { isOffline: false, entitlement: FREE_ENTITLEMENT });
@@ -116,7 +116,7 @@ test('a slow store delays neither the launch nor an action', async () => {
   expect(getState()).toMatchObject({ isPremium: true, settings: { appearance: 'dark' } });
 });
 
-test('a slow answer from before a purchase does not undo it', async () => {
+test('a slow response from before a purchase does not undo it', async () => {
   const { services, actions, getState } = await startStore();
   services.billing.latencyMs = 5000;
   await enterForeground(services);

@@ -35,7 +35,10 @@ const trackerArbitrary = fc.record({
   updatedAt: timeArbitrary,
   entries: fc.uniqueArray(entryArbitrary, { selector: (entry) => entry.occurredAt, maxLength: 6 }),
 });
-const trackersArbitrary = fc.uniqueArray(trackerArbitrary, { selector: (t) => t.id, maxLength: 5 });
+const trackersArbitrary = fc.uniqueArray(trackerArbitrary, {
+  selector: (tracker) => tracker.id,
+  maxLength: 5,
+});
 
 async function transferData(trackers, format) {
   const source = await startStore({ trackers, isPremium: true });

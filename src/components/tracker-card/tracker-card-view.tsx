@@ -19,7 +19,7 @@ import { IconTile } from '../base/tracker-icon';
 import { CardCount } from './card-count';
 import { ProgressBar } from './progress-bar';
 
-interface TrackerCardFaceProps extends ViewProps {
+interface TrackerCardViewProps extends ViewProps {
   tracker: Pick<Tracker, 'name' | 'icon' | 'color' | 'archived'> & DueFields;
   history: History;
   /** A note that matches the current search. */
@@ -27,14 +27,14 @@ interface TrackerCardFaceProps extends ViewProps {
 }
 
 /** A tracker's card as one accessibility element, without gestures. `children` are overlays. */
-export function TrackerCardFace({
+export function TrackerCardView({
   tracker,
   history,
   matchingNote,
   style,
   children,
   ...props
-}: TrackerCardFaceProps): ReactNode {
+}: TrackerCardViewProps): ReactNode {
   const today = useToday();
   const formats = useDateFormats();
   const isLargeText = useIsLargeText();

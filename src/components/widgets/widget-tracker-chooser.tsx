@@ -18,7 +18,7 @@ import { WidgetTile } from './widget-tile';
 /** The list is not virtualized, so a search finds the trackers past this count. */
 const MAX_ROW_COUNT = 40;
 
-interface TrackerChooserProps {
+interface WidgetTrackerChooserProps {
   snapshot: WidgetSnapshot;
   today: DayNumber;
   /** `null`, or an id that `snapshot` lacks, selects "Automatic". */
@@ -27,13 +27,13 @@ interface TrackerChooserProps {
   onSelect(trackerId: string | null): void;
 }
 
-export function TrackerChooser({
+export function WidgetTrackerChooser({
   snapshot,
   today,
   selectedId,
   automaticDescription,
   onSelect,
-}: TrackerChooserProps): ReactNode {
+}: WidgetTrackerChooserProps): ReactNode {
   const [query, setQuery] = useState('');
   const matchesQuery = createTextMatcher(query);
   const matches = snapshot.filter((tracker) => matchesQuery(tracker.name));

@@ -1,7 +1,7 @@
 import { FREE_TRACKER_LIMIT } from '@/constants/limits';
 import type { PaywallReason } from '@/constants/routes';
 
-interface PaywallPitch {
+interface PaywallHeading {
   title: string;
   message: string;
 }
@@ -9,7 +9,10 @@ interface PaywallPitch {
 const DEFAULT_TITLE = 'Room for everything';
 
 /** Returns the Paywall's heading and the sentence that says why it opened. */
-export function getPaywallPitch(reason: PaywallReason, activeTrackerCount: number): PaywallPitch {
+export function getPaywallHeading(
+  reason: PaywallReason,
+  activeTrackerCount: number,
+): PaywallHeading {
   if (reason === 'settings') {
     return {
       title: DEFAULT_TITLE,
