@@ -91,7 +91,7 @@ const ANDROID_WIDGET_DEFAULTS = {
   minHeight: '110dp',
   targetCellHeight: 2,
   resizeMode: 'horizontal|vertical',
-  /** The shortest period that Android allows. It moves the counts on after midnight. */
+  /** The shortest period that Android allows. It updates the counts after midnight. */
   updatePeriodMillis: 30 * 60 * 1000,
 } as const;
 

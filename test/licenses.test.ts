@@ -2,7 +2,7 @@ import licenses from '../assets/licenses.json';
 import lockfile from '../package-lock.json';
 import { dependencies } from '../package.json';
 
-// `node scripts/generate-licenses.js` updates the asset.
+// `npm run licenses` updates the asset.
 
 const FONT_NAMES = ['IBM Plex Mono', 'Material Design Icons', 'Feather icons'];
 

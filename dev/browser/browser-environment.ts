@@ -19,7 +19,7 @@ import { suppressClicksAfterHolds } from './synthetic-clicks';
 
 const noop = (): void => undefined;
 
-/** Hands in a fake for each service that a browser lacks, and applies the URL parameters. */
+/** Provides a fake for each service that a browser lacks, and applies the URL parameters. */
 export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   const url = new URL(location.href);
   const clock = createDeviceClock();

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 const HOLD_DURATION_MS = 900;
 
-/** Puts a finger on the center of `locator`, through the browser's real input pipeline. */
+/** Starts a touch at the center of `locator`, through the browser's real input pipeline. */
 export async function startTouch(locator) {
   await locator.tap({ trial: true });
   const box = await locator.boundingBox();
@@ -33,7 +33,7 @@ export async function holdElement(locator, durationMs = HOLD_DURATION_MS) {
   await touch.release();
 }
 
-/** Puts a finger on the first drag handle, once the list has measured and positioned its rows. */
+/** Starts a touch on the first drag handle, once the list has measured and positioned its rows. */
 export async function startDrag(page) {
   const handle = page.getByTestId('drag-handle').first();
   await page.locator('[style*="position: absolute"]', { has: handle }).first().waitFor();

@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from '../../e2e/support/find-chromium';
 
-/** `npx playwright test --config scripts/images` rewrites the PNG files in assets/images. */
+/** `npm run images` rewrites the PNG files in assets/images. */
 export default defineConfig({
   testMatch: 'generate-images.ts',
   reporter: 'list',

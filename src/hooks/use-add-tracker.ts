@@ -3,7 +3,7 @@ import type { StackParams } from '@/constants/routes';
 import { useAppNavigation } from './use-app-navigation';
 import { usePremiumGate } from './use-premium-gate';
 
-/** Each function goes by way of the Paywall at the free limit. */
+/** At the free limit, each function opens the Paywall first. */
 export interface AddTrackerHandlers {
   openTemplates(): Promise<void>;
   openNewTrackerForm(params?: Omit<StackParams['EditTracker'], 'trackerId'>): Promise<void>;

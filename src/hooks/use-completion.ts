@@ -22,7 +22,7 @@ export function useCompletion(logTracker: LogTracker): Completion {
 
   async function logWithCompletion(tracker: Tracker): Promise<void> {
     const entry = await logTracker(tracker);
-    // As a transition, mounting the animation does not hold up the new count.
+    // As a transition, mounting the animation does not delay the render of the new count.
     startTransition(() => setLoggedEntry(entry));
   }
 

@@ -6,8 +6,8 @@ import { useAppNavigation } from './use-app-navigation';
 import { useConfirm } from './use-confirm';
 
 /**
- * Asks before the screen closes while `hasChanges` is true. Returns a function that lifts the
- * guard, to call before navigating away after a save or a deletion.
+ * Requests confirmation to close while `hasChanges` is true. Returns a function that disables
+ * the guard, to call before navigating away after a save or a deletion.
  */
 export function useDiscardGuard(hasChanges: boolean): () => void {
   const navigation = useAppNavigation();

@@ -43,7 +43,7 @@ export function useLogToast(): (tracker: Tracker, entry: Entry) => void {
     });
 }
 
-/** Returns a function that logs with the repeat question, the haptic and the toast. */
+/** Returns a function that logs with the repeat confirmation, the haptic and the toast. */
 export function useLogTracker(): LogTracker {
   const actions = useActions();
   const store = useAppStore();

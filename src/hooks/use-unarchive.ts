@@ -4,7 +4,7 @@ import { reportResult } from './toast';
 import { useActions } from './use-app';
 import { usePremiumGate } from './use-premium-gate';
 
-/** Returns a function that unarchives a tracker, by way of the Paywall at the free limit. */
+/** Returns a function that unarchives a tracker. At the free limit it opens the Paywall first. */
 export function useUnarchive(): (tracker: Tracker) => Promise<void> {
   const actions = useActions();
   const { requireTrackerSlot } = usePremiumGate();

@@ -28,7 +28,7 @@ export function EditTrackerScreen({ route: { params } }: ScreenProps<'EditTracke
   );
   const unarchiveTracker = useUnarchive();
 
-  // A template has chosen the style already, so its form leads with what is still open.
+  // A template sets the style fields, so its form shows the timing fields first.
   const isFromTemplate = params.templateId !== undefined;
   const styleFields = (
     <Fragment key="style">

@@ -26,10 +26,10 @@ export interface Billing {
   purchase(productId: ProductId): Promise<Entitlement | 'pending'>;
   /** Can ask the user to sign in to the store. */
   restore(): Promise<Entitlement>;
-  /** The store can answer from its own cache while offline. */
+  /** The store can respond from its own cache while offline. */
   getEntitlement(): Promise<Entitlement>;
   manageSubscription(): Promise<void>;
-  /** Calls `listener` when `getEntitlement` may have a new answer. */
+  /** Calls `listener` when `getEntitlement` may have a new result. */
   onEntitlementChange(listener: () => void): Unsubscribe;
 }
 

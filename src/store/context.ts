@@ -29,7 +29,7 @@ export interface StoreContext {
   waitUntilIdle(): Promise<void>;
 }
 
-/** Returns the settings without the ignored keys that read again, so that new damage is reported. */
+/** Returns the settings without the ignored keys that are readable, so a new failure is reported. */
 async function pruneIgnoredKeys(
   repository: Repository,
   { settings, unreadableKeys }: StoredData,

@@ -34,7 +34,7 @@ export function selectCanActivateTracker(state: AppState): boolean {
   return selectActiveSlotCount(state) > 0;
 }
 
-/** False while the state may be incomplete, so reminders, widgets and the recovery copy stay. */
+/** False while the state may be incomplete. Reminders, widgets and recovery writes then pause. */
 export function selectCanSync(state: AppState): boolean {
   return (
     state.status === 'ready' && state.unreadableKeys.length === 0 && state.restoreOffer === null

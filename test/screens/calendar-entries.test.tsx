@@ -123,7 +123,7 @@ test('a hidden Calendar is not updated until it is shown again', async () => {
 });
 
 test.each([
-  ['a crowded day', /^Wednesday, Jan 6/, 'calendar-entry-row'],
+  ['a day with 200 entries', /^Wednesday, Jan 6/, 'calendar-entry-row'],
   ['Coming up', /^Today,/, 'calendar-upcoming-row'],
   ['the chooser', 'Add entry', 'tracker-choice'],
 ])(

@@ -100,7 +100,7 @@ describe('month', () => {
     expect(getButton('Today, Monday, Feb 1')).toBeSelected();
   });
 
-  test('a crowded day shows a count of the trackers without a dot', async () => {
+  test('a day with 5 trackers shows a count of the trackers without a dot', async () => {
     const trackers = ['A', 'B', 'C', 'D', 'E'].map((name) =>
       buildDatasetTracker(name, { daysAgo: [5] }),
     );

@@ -133,7 +133,7 @@ describe('the entry form', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/isn't in the future/);
   });
 
-  test('"Today" pulls a later time of day back to now', async () => {
+  test('"Today" clamps a later time of day to now', async () => {
     await openNewEntry();
     await pressButton(/^Time,/);
     await pickDateTime('time', '2027-01-10T18:00');

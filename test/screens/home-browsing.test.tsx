@@ -119,7 +119,7 @@ describe('the archive', () => {
     expect([activeNames, getCardNames()]).toEqual([['Ferns', 'Bike'], ['Oven']]);
   });
 
-  test('gives a tracker back', async () => {
+  test('unarchives a tracker', async () => {
     await launchApp({ trackers: [{ ...OVEN, archived: true }] });
     await pressButton('Open the archive');
 

@@ -87,7 +87,7 @@ test('Undo restores the count', async () => {
 test.each([
   ['Cancel', /Log once more/],
   ['Log again', /Usually every day/],
-])('"%s" answers the repeat question', async (answer, expectedCaption) => {
+])('"%s" resolves the repeat confirmation', async (answer, expectedCaption) => {
   await launchWithFerns();
   await holdToLog('ferns');
   await advanceTime(59_000);
@@ -127,7 +127,7 @@ test('the logged card moves only after its animation', async () => {
   ]);
 });
 
-test('the hold hint goes for good after the first log', async () => {
+test('the hold hint is permanently dismissed after the first log', async () => {
   const services = await launchWithFerns({ settings: { isHoldHintDismissed: false } });
   expect(screen.getByText('Hold a card to log it')).toBeOnTheScreen();
 

@@ -14,7 +14,7 @@ import { prepareServices } from '../support/test-services';
 const prepareFerns = () =>
   prepareServices({ trackers: [buildDatasetTracker('Ferns', { daysAgo: [3] })] });
 
-test('the splash stays, with nothing under it, until the data has loaded', async () => {
+test('the splash stays visible, and nothing renders, until the data has loaded', async () => {
   const services = await prepareFerns();
   services.storage.getAllKeys = () => new Promise(() => undefined);
 
@@ -24,7 +24,7 @@ test('the splash stays, with nothing under it, until the data has loaded', async
   expect(screen.queryByText(/./)).toBeNull();
 });
 
-test('the splash goes once the data has loaded', async () => {
+test('the splash is hidden once the data has loaded', async () => {
   const { lifecycle } = await launchApp();
 
   expect(lifecycle.hideSplash).toHaveBeenCalledTimes(1);

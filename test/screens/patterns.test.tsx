@@ -47,7 +47,7 @@ test('the sixth log shows the patterns, and its undo removes them', async () => 
   expect(screen.queryByText(WEEKDAY_SENTENCE)).not.toBeOnTheScreen();
 });
 
-test('moving an older entry to another weekday withdraws the usual weekday', async () => {
+test('moving an older entry to another weekday removes the usual weekday', async () => {
   await openPatterns({ daysAgo: [33, 26, 19, 12, 5, 1] });
 
   await pressButton(/^Wednesday, Dec 30,/);
@@ -59,7 +59,7 @@ test('moving an older entry to another weekday withdraws the usual weekday', asy
   expect(screen.getByRole('img', { name: /Wednesday 4, Thursday 1/ })).toBeOnTheScreen();
 });
 
-test('deleting one of 6 entries withdraws the patterns', async () => {
+test('deleting one of 6 entries removes the patterns', async () => {
   await openPatterns({ daysAgo: [40, 33, 26, 19, 12, 5] });
 
   await pressButton(/^Wednesday, Dec 30,/);

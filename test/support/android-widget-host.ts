@@ -21,7 +21,7 @@ export const MEDIUM_WIDGET = {
   height: 180,
 };
 
-/** Stands in for the library's native module, with one small and one medium widget placed. */
+/** Mocks the library's native module, with one small and one medium widget placed. */
 export async function startAndroidWidgetHost() {
   jest.useFakeTimers({ now: parseTime(NOW), doNotFake: ['nextTick', 'queueMicrotask'] });
   await AsyncStorage.clear();

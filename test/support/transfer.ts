@@ -6,7 +6,7 @@ import { NOW, parseTime } from './time';
 
 export const CSV_HEADER = 'tracker_name,category,occurred_at,note';
 
-/** Reads `content`, a string or bytes, as the importer does. Returns a reading or a question. */
+/** Reads `content`, a string or bytes, as the importer does. Returns a dataset or a question. */
 export function readContent(content, choices = {}) {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
   return runJob(readSource(runJob(parseFile(bytes)), choices, parseTime(NOW)));

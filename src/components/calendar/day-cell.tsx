@@ -13,7 +13,7 @@ import { AppText } from '../base/app-text';
 import { Touchable } from '../base/touchable';
 import { DayDot } from './day-dot';
 
-/** Seven columns leave room for no more. The list below the month scales in full. */
+/** The largest font scale that fits seven columns. The list below has no such limit. */
 export const MAX_GRID_FONT_SCALE = 1.4;
 
 interface DayCellProps {

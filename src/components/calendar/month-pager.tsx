@@ -14,7 +14,7 @@ import type { MonthNumber } from '@/lib/calendar/periods';
 /** Movement along one axis that decides between the swipe and the list's scrolling. */
 const ACTIVATION_DISTANCE = 12;
 const MIN_SWIPE_DISTANCE = 56;
-/** A flick counts as the distance that it would travel in this time. */
+/** The release velocity adds the distance that it would cover in this duration. */
 const VELOCITY_PROJECTION_SECONDS = 0.1;
 const ENTER_DISTANCE = 120;
 /** The offset at which the month is fully transparent. */

@@ -9,7 +9,7 @@ import { setAlpha } from '@/lib/color';
 import { Icon } from '../base/icon';
 import { Touchable } from '../base/touchable';
 
-/** Bottom padding that lets the last row of a list scroll clear of the button. */
+/** Bottom padding that lets the last row of a list scroll above the button. */
 export const FLOATING_BUTTON_INSET = LAYOUT.floatingButtonSize + 2 * LAYOUT.screenMargin;
 
 export function FloatingAddButton(): ReactNode {

@@ -22,7 +22,7 @@ import { NoMatches } from './no-matches';
 import { SnoozeAllButton } from './snooze-all-button';
 import { SortableTrackerList } from './sortable-tracker-list';
 
-/** A draggable list mounts every card, so a longer one is reordered on a lighter screen. */
+/** A draggable list mounts every card, so a longer one uses the ReorderTrackers route. */
 const MAX_DRAGGABLE_CARD_COUNT = 20;
 
 /** Home with at least one tracker: search, filters and the cards. */

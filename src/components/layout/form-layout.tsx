@@ -18,7 +18,7 @@ export function FormLayout({
 }): ReactNode {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  // The keyboard covers the home indicator, so the footer's padding for it can go under too.
+  // The keyboard covers the home indicator, so it can cover the footer's bottom inset too.
   const coveredPadding = Math.max(0, insets.bottom - 12);
   return (
     <>

@@ -57,7 +57,7 @@ export function SnoozeSheet({ scope, trackers, onClose }: SnoozeSheetProps): Rea
   }
 
   function startSnooze(endDay: DayNumber): Promise<void> {
-    // A holiday must not cut short a longer snooze, such as the lawn's in winter.
+    // With the scope `all`, a snooze that ends on or after `endDay` is not shortened.
     const changedTrackers = isSingle
       ? trackers
       : trackers.filter((tracker) => (getSnoozeEndDay(tracker, today) ?? today) < endDay);

@@ -46,7 +46,7 @@ export function useTrackerForm(
   const hasChanges = form.formState.isDirty;
   const disableDiscardGuard = useDiscardGuard(hasChanges);
 
-  /** Shows the error of a failed `result`, or lifts the guard so that the screen can close. */
+  /** Shows the error of a failed `result`, or disables the guard so that the screen can close. */
   function checkResult(result: Result<unknown>): boolean {
     if (result.ok) disableDiscardGuard();
     else setSaveError(ERROR_MESSAGES[result.error]);

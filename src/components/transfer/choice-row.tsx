@@ -13,7 +13,7 @@ const ICON_NAMES = {
   checkbox: { selected: 'check-square', unselected: 'square' },
 } as const;
 
-/** Unlike `RadioRow`, marks an unselected row too, for a choice that can start with no answer. */
+/** Unlike `RadioRow`, marks an unselected row too, for a choice with no initial selection. */
 export function ChoiceRow({ isSelected, ...props }: ChoiceRowProps): ReactNode {
   const name = ICON_NAMES[props.role][isSelected ? 'selected' : 'unselected'];
   return (

@@ -30,7 +30,7 @@ export function ColumnChoice({ question, onAnswer }: ColumnChoiceProps): ReactNo
   const descriptions = describeColumns(question.table);
   const missingRole = (['name', 'date'] as const).find((role) => columns[role] === null);
 
-  /** A column has one role, so the choice takes it from any other. */
+  /** Assigns the column at `index` to `role`, and removes it from any other role. */
   function selectColumn(role: keyof Columns, index: number | null): void {
     const remainingRoles = Object.entries(columns).map(([otherRole, otherIndex]) => [
       otherRole,

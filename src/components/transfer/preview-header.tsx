@@ -19,7 +19,7 @@ interface PreviewHeaderProps {
 export function PreviewHeader({ preview, onOpenQuestion }: PreviewHeaderProps): ReactNode {
   const { dataset, plan } = preview;
   const { entryCount, duplicateCount } = summarizePlan(plan);
-  // The columns of a known export need no second look.
+  // The columns of a known export format are not editable.
   const questions = preview.answeredQuestions.filter(
     ({ kind }) => kind !== 'columns' || dataset.format === 'table',
   );

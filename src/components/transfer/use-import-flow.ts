@@ -10,7 +10,7 @@ import type { PickedFile } from '@/services/files';
 import type { ProgressOptions } from '@/store/transfer/time-slices';
 import type { ImportPreview } from '@/store/transfer/transfer-actions';
 
-/** The part of the reading progress that parsing takes. The preview takes the rest. */
+/** The fraction of the reading progress for parsing. The remainder is for the preview. */
 const PARSE_PROGRESS_FRACTION = 0.4;
 
 /** The picked file and the answers given for it. */

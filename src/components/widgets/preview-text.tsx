@@ -8,7 +8,7 @@ interface PreviewTextProps extends Pick<AppTextProps, 'tone' | 'numberOfLines' |
   weight?: TextStyle['fontWeight'];
 }
 
-/** Text inside a picture of a widget: the system font, at a size that the text setting leaves alone. */
+/** Text in a widget preview: the system font, with font scaling disabled. */
 export function PreviewText({ size, weight, ...props }: PreviewTextProps): ReactNode {
   return (
     <AppText

@@ -27,7 +27,7 @@ test('days since counts calendar days, not elapsed hours, across daylight saving
   ).toBe(2);
 });
 
-test('an evening entry keeps its local date although UTC has moved on', () => {
+test('an evening entry keeps its local date although the UTC date has changed', () => {
   setTimeZone('America/Los_Angeles');
 
   expect(formatIsoDate(getDayNumber(parseTime('2026-06-09T18:00:00-07:00')))).toBe('2026-06-09');

@@ -55,7 +55,7 @@ function getDotCount(trackerCount: number): number {
   return trackerCount - 2 < 10 ? 2 : 1;
 }
 
-/** One dot per tracker, logged ones first. On a crowded day a count replaces the last dots. */
+/** One dot per tracker, logged ones first. Above three trackers, a count replaces some. */
 export function getDayDots({ loggedTrackers, estimatedTrackers }: DaySummary): DayDots {
   const trackers = [...loggedTrackers, ...estimatedTrackers];
   const dotCount = getDotCount(trackers.length);

@@ -61,7 +61,7 @@ export function formatRemainingLogs(
   return entryCount === 0 ? `Log ${times}` : `Log ${times} more`;
 }
 
-/** States what the estimate rests on: its interval range once there are enough intervals. */
+/** States the sample size and, from `MIN_RANGE_SAMPLE_SIZE` intervals, their range. */
 export function formatEstimateBasis({ range, sampleSize }: Estimate): string {
   if (sampleSize < MIN_RANGE_SAMPLE_SIZE) return `Based on your ${sampleSize} gaps so far.`;
   const lowerBound = range.minDays === range.maxDays ? '' : `${range.minDays} to `;

@@ -8,7 +8,7 @@ export interface Due {
   source: 'estimate' | 'reminder';
   intervalDays: number;
   isSnoozed: boolean;
-  /** True beyond the interval range or past a reminder. Merely passing the median is normal. */
+  /** True beyond the interval range or past a reminder, but not only past the median. */
   needsAttention: boolean;
 }
 

@@ -13,7 +13,7 @@ export interface Estimate {
   sampleSize: number;
 }
 
-/** A tracker's entries and the figures that follow from the latest of them. Never stored. */
+/** A tracker's entries and the values derived from the latest of them. Never stored. */
 export interface History {
   /** Sorted by `occurredAt`, oldest first. */
   entries: readonly Entry[];

@@ -2,15 +2,15 @@ import type { DayNumber } from '../days';
 import { visitItems, type Job } from '../job';
 import { isYearLastDate, parseDateText, type DateOrder } from './date-text';
 
-/** A date from the file with its two readings. */
+/** A date from the file with its day in each order. */
 export interface AmbiguousDate extends Record<DateOrder, DayNumber> {
   text: string;
 }
 
 export interface DateOrderDetection {
-  /** The order that the dates prove, or `null` if they prove none or both. */
+  /** The only order in which some dates are valid, or `null` if none or both have such dates. */
   detectedOrder: DateOrder | null;
-  /** The first date that has two readings, or `null` if the order changes no date. */
+  /** The first date that is valid in both orders, or `null` if the order changes no date. */
   example: AmbiguousDate | null;
 }
 

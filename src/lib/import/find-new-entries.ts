@@ -29,7 +29,7 @@ class Counter {
  */
 function* findDistinctEntries(entries: readonly ImportedEntry[]): Job<ImportedEntry[]> {
   const hasDateOnlyEntry = entries.some(({ hasTime }) => !hasTime);
-  // Entries with a time, then with a note, come first, so that the fuller of two is kept.
+  // Entries with a time, then with a note, come first, so that the more complete duplicate is kept.
   const getRank = ({ hasTime, note }: ImportedEntry): number => (hasTime ? 0 : note ? 1 : 2);
   const rankedEntries = hasDateOnlyEntry
     ? [...entries].sort((a, b) => getRank(a) - getRank(b))

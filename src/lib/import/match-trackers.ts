@@ -6,7 +6,7 @@ import { getNameKey, type ImportedTracker } from './dataset';
  * receives the new entries, and an empty list means that the tracker is new.
  *
  * Trackers match by id, then by name and category, then by name. No stored tracker matches twice.
- * A table cannot tell apart trackers of one name, so a tracker without an id matches all of them.
+ * A table cannot distinguish trackers of one name, so a tracker without an id matches all of them.
  */
 export function matchTrackers(
   importedTrackers: readonly ImportedTracker[],

@@ -53,7 +53,7 @@ function evaluateDelimiter(sample: string, delimiter: string): Dialect {
   return { delimiter, newline, headerIndex: findHeaderIndex(rows), score };
 }
 
-/** Papa Parse's own guess compares row widths, which title rows and short rows mislead. */
+/** Papa Parse's detection compares row widths, which fails with title rows and short rows. */
 function findDialect(text: string): Dialect {
   const dialect = DELIMITERS.map((delimiter) =>
     evaluateDelimiter(text.slice(0, SAMPLE_LENGTH), delimiter),

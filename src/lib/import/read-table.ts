@@ -74,7 +74,7 @@ export function* readTable(
 
   const readRowTime: ReadRowTime = (row, issues) => {
     const text = getDateText(row, columns);
-    // Without `dateOrder`, no date in the table has two readings.
+    // Without `dateOrder`, no date in the table is ambiguous.
     const date = dateOrder ? parseDateText(text, dateOrder) : parseDateTextInAnyOrder(text);
     return readEntryTime(text, date, now, issues);
   };

@@ -99,7 +99,7 @@ export function createDeviceReminders(): Reminders {
   return {
     async getPermission() {
       const permission = await readPermission();
-      // Android allows a second prompt, but a refusal stands until the next launch.
+      // Android allows a second prompt, but a denial is reported until the next launch.
       return permission === 'undetermined' && hasPrompted ? 'denied' : permission;
     },
 

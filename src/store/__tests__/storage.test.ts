@@ -63,7 +63,7 @@ describe('a failed write', () => {
     expect(countEntries(app, 'ferns')).toBe(1);
   });
 
-  test('of the first entry leaves no tracker behind', async () => {
+  test('of the first entry stores no tracker', async () => {
     const app = await startStore();
     app.services.storage.failWriteAfter(1);
 
@@ -111,7 +111,7 @@ describe('an unreadable value', () => {
     ['awhile:v2:tracker:ferns:0', 150],
   ])('in %s', (key, readableEntryCount) => {
     test.each(['{"id":"fer', '', 'null', '[[1,2]]'])(
-      'is reported and costs only that key, for the value %j',
+      'is reported and affects only that key, for the value %j',
       async (value) => {
         const app = await startWithValue(key, value);
 

@@ -49,7 +49,7 @@ test('a snooze that ends today is refused', async () => {
   });
 });
 
-test('a log leaves a snooze alone', async () => {
+test('a log does not change a snooze', async () => {
   const { actions, getState } = await startWithFerns({ snoozedUntil: '2027-03-01' });
 
   await actions.logEntry('ferns');

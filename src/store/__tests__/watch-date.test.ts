@@ -14,7 +14,7 @@ test('today advances at the midnight that ends a 23-hour day', async () => {
   expect(formatIsoDate(getState().today)).toBe('2026-03-09');
 });
 
-test('today catches up on return to the foreground', async () => {
+test('today is updated on return to the foreground', async () => {
   const { getState, services } = await startStore();
   jest.setSystemTime(parseTime('2027-01-15T07:00'));
 

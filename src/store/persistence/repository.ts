@@ -27,7 +27,7 @@ export interface StoredData {
   placeholderTrackerIds: string[];
 }
 
-/** Every method rejects if storage refuses the write. Calls must not overlap. */
+/** Every method rejects if the write fails. Calls must not overlap. */
 export interface Repository {
   /** Writes a tracker before its entries, so an interruption leaves valid data. */
   addTracker(tracker: Tracker, entries: readonly Entry[]): Promise<void>;
@@ -50,7 +50,7 @@ export async function openRepository(
   const entitlementTable = openRecordTable(storage, 'entitlement', cachedEntitlementSchema, values);
   const entryTable = openEntryTable(storage, values);
 
-  /** Shards without a tracker are never shown, so a failed removal only waits for the next load. */
+  /** Shards without a tracker are never shown, so a failed removal is retried at the next load. */
   const removeOrphanShards = (trackerId: string): Promise<void> =>
     entryTable.removeAll(trackerId).catch(() => undefined);
 

@@ -6,7 +6,7 @@ import { refreshEntitlement } from './refresh-entitlement';
 
 function needsRefresh(state: AppState, previous: AppState): boolean {
   if (state.status !== 'ready') return false;
-  // A read of storage brings back an older response if the last one could not be written.
+  // A read of storage restores an older response if the last one could not be written.
   const isCacheReverted =
     (state.entitlement?.checkedAt ?? 0) < (previous.entitlement?.checkedAt ?? 0);
   return previous.status !== 'ready' || state.today !== previous.today || isCacheReverted;

@@ -61,7 +61,7 @@ describe('date order', () => {
     expect(readRows(`${AMBIGUOUS_CSV}\nVacuum,4/13/19`)[0][1]).toBe(getNoon('2026-03-04'));
   });
 
-  test('dates that prove both orders raise the question', () => {
+  test('dates that require opposite orders raise the question', () => {
     expect(readContent(`${AMBIGUOUS_CSV}\nMop,4/13/19\nMop,13/4/19`).kind).toBe('dateOrder');
   });
 
@@ -124,7 +124,7 @@ describe('other apps', () => {
     'Date,Sweep,Mop\n2026-01-10,1,0',
     'Date,Cups\n2026-01-10,1\n2026-01-11,2',
     'Date,Aufgabe,Anzahl\n2026-01-10,Saugen,2',
-  ])('the table %j is not taken for a Loop export', (content) => {
+  ])('the table %j is not detected as a Loop export', (content) => {
     expect(readContent(content).kind).toBe('columns');
   });
 

@@ -41,7 +41,7 @@ test.each([
   expect(readContent(content).dataset.issues).toEqual([]);
 });
 
-test('semicolons win over the commas in dates', () => {
+test('semicolons take precedence over the commas in dates', () => {
   expect(readRows('Chores\nTask;Date\nVacuum;Jan 12, 2026')).toEqual([
     ['Vacuum', parseTime('2026-01-12T12:00'), null],
   ]);

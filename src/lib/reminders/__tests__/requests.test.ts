@@ -34,7 +34,7 @@ test('a snoozed reminder counts the days to the end of the snooze', () => {
   expect(text).toBe("It's been 10 days since Oil");
 });
 
-test('a daily repeat leaves room for a distant reminder', () => {
+test('a daily repeat does not displace a distant reminder', () => {
   const trackerIds = getTrackerIds([
     { id: 'daily', ...buildRepeat(1, '2027-01-12') },
     { id: 'yearly', ...buildAfterDays(365) },

@@ -5,7 +5,7 @@ import { openRepository } from '../repository';
 const FERNS_ID = '5b1f0c52-7d0e-4b53-9a57-0f6f3c1d2e01';
 const BIKE_ID = '5b1f0c52-7d0e-4b53-9a57-0f6f3c1d2e02';
 
-test('data stored in format version 1 opens whole', async () => {
+test('data stored in format version 1 loads completely', async () => {
   const storage = new FakeStorage();
   await storage.multiSet(Object.entries(storedValues));
 

@@ -62,7 +62,7 @@ test.each(['monthly', 'yearly', 'lifetime'])('a %s purchase is cached', async (s
   expect(getState()).toMatchObject({ isPremium: true, entitlement: { source } });
 });
 
-describe('when storage refuses every write', () => {
+describe('when every storage write fails', () => {
   async function purchaseWithFullStorage() {
     const app = await startStore();
     app.services.storage.failWriteAfter(0, { isPersistent: true });
@@ -77,7 +77,7 @@ describe('when storage refuses every write', () => {
     expect(getState().isPremium).toBe(true);
   });
 
-  test('Premium outlasts the read of storage that follows a failed action', async () => {
+  test('Premium persists through the read of storage that follows a failed action', async () => {
     const { actions, getState } = await purchaseWithFullStorage();
 
     await actions.updateSettings({ appearance: 'dark' });

@@ -59,7 +59,7 @@ describe('while offline', () => {
     expect(getState()).toMatchObject({ isPremium: true, entitlement });
   });
 
-  test('a reconnect brings back Premium after the cache expired', async () => {
+  test('a reconnect restores Premium after the cache expired', async () => {
     const { services, getState } = await startOfflineSubscriber();
     await flushTasks(8 * DAY_MS);
 

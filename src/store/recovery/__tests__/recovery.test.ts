@@ -125,7 +125,7 @@ describe('launch', () => {
 });
 
 describe('restoring', () => {
-  test('everything returns as it was, past the free limit and in the future too', async () => {
+  test('all data is restored, including trackers past the free limit and future entries', async () => {
     const original = await startWithCopy();
     const app = await restartWithEmptyStorage(original);
 
@@ -176,7 +176,7 @@ describe('restoring', () => {
 });
 
 describe('declining', () => {
-  test('a declined copy outlives later copies and merges with new data', async () => {
+  test('a declined copy persists after later writes and merges with new data', async () => {
     const { app, copy } = await startWithOffer();
     await app.actions.keepRecoveryCopy(copy);
     await app.actions.createTracker(buildTrackerDraft(), null);

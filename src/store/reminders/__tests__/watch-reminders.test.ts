@@ -75,7 +75,7 @@ describe('pending requests', () => {
     expect(app.reminders.pending).toHaveLength(60);
   });
 
-  test('unreadable data leaves the requests in place', async () => {
+  test('unreadable data leaves the requests unchanged', async () => {
     const { services, reminders, restart } = await startWithFerns();
     services.storage.unreadableKeys = new Set(services.storage.values.keys());
     await enterForeground(await restart());

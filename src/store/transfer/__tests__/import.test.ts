@@ -49,7 +49,7 @@ describe('merging', () => {
     ]);
   });
 
-  test('a match by id wins over a match by name', async () => {
+  test('a match by id takes precedence over a match by name', async () => {
     const app = await startStore({ trackers: [STORED_MOP, buildDatasetTracker('Dust')] });
     const entries = [{ occurredAt: '2026-06-01T08:00' }];
 
@@ -141,7 +141,7 @@ describe('free limit', () => {
     expect(getActiveNames(app)).toEqual(['Mop', 'B', 'C']);
   });
 
-  test('a purchase that the cache lacks lifts the limit', async () => {
+  test('a purchase that the cache lacks removes the limit', async () => {
     const app = await startStore();
     app.services.billing.entitlement = { isPremium: true, source: 'lifetime', expiresAt: null };
 
