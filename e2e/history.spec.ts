@@ -1,11 +1,9 @@
 import { expect } from '@playwright/test';
 
-import { openApp, openTab, tapButton, test } from './support/app';
+import { getHeading, openApp, openTab, tapButton, test } from './support/app';
 import { startTouch } from './support/touch';
 
 const MAX_MOUNTED_ROW_COUNT = 60;
-
-const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 async function openCalendar(page, scenario = 'household') {
   await openApp(page, { scenario });

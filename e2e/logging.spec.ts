@@ -1,6 +1,14 @@
 import { expect } from '@playwright/test';
 
-import { buildDatasetTracker, getCard, openApp, reloadApp, tapButton, test } from './support/app';
+import {
+  buildDatasetTracker,
+  getCard,
+  getWrittenByteCount,
+  openApp,
+  reloadApp,
+  tapButton,
+  test,
+} from './support/app';
 import { holdElement, startTouch } from './support/touch';
 
 const FERNS = buildDatasetTracker('Water ferns', { daysAgo: [5] });
@@ -95,12 +103,10 @@ test('the count rolls over at midnight while the app is open', async ({ page }) 
 
 test('a log among 50,000 entries writes under 64 KB', async ({ page }) => {
   await openApp(page, { scenario: 'large' });
-  const getWrittenByteCount = () =>
-    page.evaluate(() => globalThis.devControls.getWrittenByteCount());
-  const initialByteCount = await getWrittenByteCount();
+  const initialByteCount = await getWrittenByteCount(page);
 
   await holdElement(page.getByTestId('tracker-card').first());
   await page.getByTestId('toast').waitFor();
 
-  expect((await getWrittenByteCount()) - initialByteCount).toBeLessThan(64_000);
+  expect((await getWrittenByteCount(page)) - initialByteCount).toBeLessThan(64_000);
 });

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import {
   getButton,
   getCard,
+  getHeading,
   openApp,
   reloadApp,
   selectOption,
@@ -11,8 +12,6 @@ import {
 } from './support/app';
 import { buildActiveTrackers, setBillingSwitches, setEntitlementSource } from './support/billing';
 import { holdElement } from './support/touch';
-
-const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 test('with 3 active trackers, Add tracker opens the Paywall and creates nothing', async ({
   page,

@@ -1,6 +1,14 @@
 import { expect } from '@playwright/test';
 
-import { buildDatasetTracker, getCard, openApp, reloadApp, tapButton, test } from './support/app';
+import {
+  buildDatasetTracker,
+  getCard,
+  getWrittenByteCount,
+  openApp,
+  reloadApp,
+  tapButton,
+  test,
+} from './support/app';
 import { startDrag } from './support/touch';
 
 async function dragFirstHandle(page, deltaY) {
@@ -12,7 +20,7 @@ async function dragFirstHandle(page, deltaY) {
 }
 
 async function releaseAndWaitForWrite(page, touch) {
-  const initialByteCount = await page.evaluate(() => globalThis.devControls.getWrittenByteCount());
+  const initialByteCount = await getWrittenByteCount(page);
   await touch.release();
   await page.waitForFunction(
     (count) => globalThis.devControls.getWrittenByteCount() > count,

@@ -57,6 +57,14 @@ export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
 
+export function getHeading(page, name) {
+  return page.getByRole('heading', { name, exact: true });
+}
+
+export function getOption(page, name) {
+  return page.getByRole('radio', { name, exact: true });
+}
+
 export function getCard(page, name) {
   return page.getByTestId('tracker-card').filter({ hasText: name });
 }
@@ -66,9 +74,13 @@ export async function tapButton(page, name) {
 }
 
 export async function selectOption(page, name) {
-  await page.getByRole('radio', { name, exact: true }).tap();
+  await getOption(page, name).tap();
 }
 
 export async function openTab(page, name) {
   await page.getByRole('tab', { name }).tap();
+}
+
+export function getWrittenByteCount(page) {
+  return page.evaluate(() => globalThis.devControls.getWrittenByteCount());
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, pressButton } from '../support/launch-app';
+import { openSettings, pressButton } from '../support/launch-app';
 
 jest.mock('expo-constants', () => ({
   __esModule: true,
@@ -9,8 +9,7 @@ jest.mock('expo-constants', () => ({
 }));
 
 async function openAbout() {
-  await launchApp();
-  await pressButton('Settings');
+  await openSettings();
   await pressButton('About');
 }
 

@@ -3,23 +3,22 @@ import { screen, within } from '@testing-library/react-native';
 import { buildDatasetTracker } from '../support/builders';
 import {
   enterText,
-  getCard,
   holdToLog,
   launchApp,
   openDetail,
   pickDateTime,
   pressButton,
-  pressElement,
   restartApp,
   selectOption,
 } from '../support/launch-app';
+import { getButton, getCard } from '../support/queries';
 
 test('a fresh install shows the empty state with both ways to start', async () => {
   await launchApp();
 
   expect(screen.getByText('No trackers yet')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Use a template' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Create your own' })).toBeOnTheScreen();
+  expect(getButton('Use a template')).toBeOnTheScreen();
+  expect(getButton('Create your own')).toBeOnTheScreen();
 });
 
 test('a tracker created from a template appears as never logged', async () => {
@@ -57,7 +56,7 @@ test('a past entry joins the list with its note and leaves the figure at Today',
   await pressButton('Save');
 
   expect(screen.getAllByTestId('entry-row')).toHaveLength(2);
-  expect(screen.getByRole('button', { name: /^Friday, Jan 1,/ })).toHaveTextContent(/Soil was dry/);
+  expect(getButton(/^Friday, Jan 1,/)).toHaveTextContent(/Soil was dry/);
   expect(screen.getByTestId('days-since')).toHaveTextContent(/Today/);
 });
 
@@ -82,7 +81,7 @@ test('logging, editing and deleting work offline and survive a restart', async (
   await enterText('Note', 'On the plane');
   await pressButton('Save');
   await openDetail('water-ferns');
-  await pressElement(screen.getByRole('button', { name: /^Thursday, Jan 7,/ }));
+  await pressButton(/^Thursday, Jan 7,/);
   await pressButton('Delete entry');
   await pressButton('Delete');
   await restartApp(services);

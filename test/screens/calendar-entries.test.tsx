@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDatasetTracker } from '../support/builders';
+import { buildDatasetTracker, buildNumberedTrackers, buildWeeklyFerns } from '../support/builders';
 import {
   enterText,
   holdToLog,
@@ -9,14 +9,7 @@ import {
   pickDateTime,
   pressButton,
 } from '../support/launch-app';
-import { getRowLabels } from '../support/list-rows';
-
-const buildFerns = () => buildDatasetTracker('Water ferns', { daysAgo: [19, 12, 5] });
-const getButton = (name) => screen.getByRole('button', { name });
-
-function buildNumberedTrackers(count, fields) {
-  return Array.from({ length: count }, (_, index) => buildDatasetTracker(`Chore ${index}`, fields));
-}
+import { getButton, getRowLabels } from '../support/queries';
 
 async function openDay(trackers, dayName) {
   await launchApp({ trackers });
@@ -26,7 +19,7 @@ async function openDay(trackers, dayName) {
 
 describe('adding an entry', () => {
   test('saves it for the chosen tracker on the selected day', async () => {
-    await openDay([buildFerns(), buildDatasetTracker('Wash towels')], 'Monday, Jan 4');
+    await openDay([buildWeeklyFerns(), buildDatasetTracker('Wash towels')], 'Monday, Jan 4');
 
     await pressButton('Add entry');
     await pressButton('Wash towels, Never logged');
@@ -37,7 +30,7 @@ describe('adding an entry', () => {
   });
 
   test('skips the chooser for the only active tracker', async () => {
-    await openDay([buildFerns(), buildDatasetTracker('Mow', { archived: true })], /^Today,/);
+    await openDay([buildWeeklyFerns(), buildDatasetTracker('Mow', { archived: true })], /^Today,/);
 
     await pressButton('Add entry');
     await pressButton('Save');
@@ -70,7 +63,7 @@ describe('adding an entry', () => {
 
 describe('the month, the day and Coming up follow', () => {
   test('an edit', async () => {
-    await openDay([buildFerns()], /^Wednesday, Jan 6/);
+    await openDay([buildWeeklyFerns()], /^Wednesday, Jan 6/);
 
     await pressButton(/^Water ferns, 8:00/);
     await pressButton(/^Date,/);
@@ -84,7 +77,7 @@ describe('the month, the day and Coming up follow', () => {
   });
 
   test('a deletion', async () => {
-    await openDay([buildFerns()], /^Wednesday, Jan 6/);
+    await openDay([buildWeeklyFerns()], /^Wednesday, Jan 6/);
 
     await pressButton(/^Water ferns, 8:00/);
     await pressButton('Delete entry');
@@ -96,7 +89,7 @@ describe('the month, the day and Coming up follow', () => {
   });
 
   test('an undo', async () => {
-    await launchApp({ trackers: [buildFerns()] });
+    await launchApp({ trackers: [buildWeeklyFerns()] });
     await holdToLog('water-ferns');
     await openTab('Calendar');
     expect(getButton('Today, Monday, Jan 11, 1 entry')).toBeOnTheScreen();
@@ -110,7 +103,7 @@ describe('the month, the day and Coming up follow', () => {
 });
 
 test('a hidden Calendar is not updated until it is shown again', async () => {
-  await openDay([buildFerns()], /^Today,/);
+  await openDay([buildWeeklyFerns()], /^Today,/);
   await openTab('Trackers');
 
   await holdToLog('water-ferns');

@@ -1,15 +1,10 @@
 import { screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
-import { buildDatasetTracker } from '../support/builders';
+import { buildDatasetTracker, buildWeeklyFerns } from '../support/builders';
 import { advanceTime, fireGesture, launchApp, openTab, pressButton } from '../support/launch-app';
-import { getRowLabels } from '../support/list-rows';
+import { getButton, getHeading, getRowLabels } from '../support/queries';
 import { createTestServices } from '../support/test-services';
-
-const buildFerns = (fields) =>
-  buildDatasetTracker('Water ferns', { daysAgo: [19, 12, 5], ...fields });
-const getButton = (name) => screen.getByRole('button', { name });
-const getHeading = (name) => screen.getByRole('heading', { name });
 
 async function openCalendar(options) {
   await launchApp(options);
@@ -26,7 +21,7 @@ async function swipeMonth(translationX, { velocityX = 0, state = State.END } = {
 
 describe('month', () => {
   test('opens on today, and labels logged and estimated days', async () => {
-    await openCalendar({ trackers: [buildFerns()] });
+    await openCalendar({ trackers: [buildWeeklyFerns()] });
 
     expect(getButton('Today, Monday, Jan 11')).toBeSelected();
     expect(getButton('Wednesday, Jan 6, 1 entry')).toBeOnTheScreen();
@@ -114,7 +109,7 @@ describe('month', () => {
 describe('selected day', () => {
   test('lists its entries with time and note', async () => {
     const entries = [{ occurredAt: '2027-01-06T18:30', note: 'Soil was dry' }];
-    await openCalendar({ trackers: [buildFerns({ entries })] });
+    await openCalendar({ trackers: [buildWeeklyFerns({ entries })] });
 
     await pressButton(/^Wednesday, Jan 6/);
 
@@ -122,7 +117,7 @@ describe('selected day', () => {
   });
 
   test('in the future, lists its estimates and offers no new entry', async () => {
-    await openCalendar({ trackers: [buildFerns()] });
+    await openCalendar({ trackers: [buildWeeklyFerns()] });
 
     await pressButton(/^Wednesday, Jan 13/);
 
@@ -135,7 +130,7 @@ describe('Coming up', () => {
   test('lists trackers by due date', async () => {
     await openCalendar({
       trackers: [
-        buildFerns(),
+        buildWeeklyFerns(),
         buildDatasetTracker('Mow the lawn', { daysAgo: [30, 20, 10], snoozedUntil: '2027-03-01' }),
         buildDatasetTracker('Wash towels', { daysAgo: [18, 13, 8] }),
       ],
@@ -149,7 +144,7 @@ describe('Coming up', () => {
   });
 
   test('a row opens Detail', async () => {
-    await openCalendar({ trackers: [buildFerns()] });
+    await openCalendar({ trackers: [buildWeeklyFerns()] });
 
     await pressButton('Water ferns, In about 2 days');
 
@@ -157,7 +152,7 @@ describe('Coming up', () => {
   });
 
   test('an archived tracker keeps its logged days and has no estimate', async () => {
-    await openCalendar({ trackers: [buildFerns({ archived: true })] });
+    await openCalendar({ trackers: [buildWeeklyFerns({ archived: true })] });
 
     expect(getButton('Wednesday, Jan 6, 1 entry')).toBeOnTheScreen();
     expect(getButton('Wednesday, Jan 13')).toBeOnTheScreen();

@@ -9,10 +9,12 @@ import {
   holdToLog,
   launchApp,
   openDetail,
+  openSettings,
   pressButton,
   pressElement,
   selectOption,
 } from '../support/launch-app';
+import { getButton, getOption } from '../support/queries';
 
 const trackers = [buildDatasetTracker('Water ferns')];
 
@@ -24,8 +26,7 @@ function setReduceMotion(isEnabled) {
 }
 
 async function openStyleScreen(settings) {
-  await launchApp({ trackers, settings });
-  await pressButton('Settings');
+  await openSettings({ trackers, settings });
   await pressButton(/^Style,/);
 }
 
@@ -100,7 +101,7 @@ describe('the style screen', () => {
     await selectOption('Sweep');
     await pressButton('Back');
 
-    expect(screen.getByRole('button', { name: 'Style, Sweep' })).toBeOnTheScreen();
+    expect(getButton('Style, Sweep')).toBeOnTheScreen();
   });
 
   test('previews a locked style without selecting it', async () => {
@@ -109,7 +110,7 @@ describe('the style screen', () => {
     await pressButton('Preview Leaves');
 
     expect(getEffectId()).toBe('leaves');
-    expect(screen.getByRole('radio', { name: 'Ripple' })).toBeChecked();
+    expect(getOption('Ripple')).toBeChecked();
   });
 
   test('selects a locked style after a purchase', async () => {
@@ -118,14 +119,14 @@ describe('the style screen', () => {
     await selectOption('Leaves, Premium');
     await pressButton('Continue');
 
-    expect(screen.getByRole('radio', { name: 'Leaves' })).toBeChecked();
+    expect(getOption('Leaves')).toBeChecked();
   });
 
   test('keeps a premium style selected after a lapse and locks the others', async () => {
     await openStyleScreen({ animationId: 'bubbles' });
 
-    expect(screen.getByRole('radio', { name: 'Bubbles' })).toBeChecked();
-    expect(screen.getByRole('radio', { name: 'Leaves, Premium' })).not.toBeChecked();
+    expect(getOption('Bubbles')).toBeChecked();
+    expect(getOption('Leaves, Premium')).not.toBeChecked();
   });
 
   test('previews the fade when the animation is turned off', async () => {
@@ -133,7 +134,7 @@ describe('the style screen', () => {
 
     await toggleAnimation();
 
-    expect(screen.getByRole('button', { name: 'Replay Plain fade' })).toBeOnTheScreen();
+    expect(getButton('Replay Plain fade')).toBeOnTheScreen();
   });
 
   test('explains Reduce Motion and plays no effect', async () => {

@@ -1,10 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
-
 import { COMPLETION_DURATION_MS } from '@/constants/animations';
 
 import { buildDatasetTracker } from '../support/builders';
 import {
   advanceTime,
+  applyChange,
   enterText,
   holdToLog,
   launchApp,
@@ -12,6 +11,7 @@ import {
   pressButton,
   restartApp,
 } from '../support/launch-app';
+import { getHeading } from '../support/queries';
 import { prepareServices } from '../support/test-services';
 import { setTimeZone } from '../support/time';
 
@@ -25,8 +25,7 @@ test('a time zone change reloads the app only after the draft is saved', async (
   await enterText('Note', 'Dry soil');
 
   setTimeZone('America/New_York');
-  act(() => lifecycle.enterForeground());
-  await advanceTime();
+  await applyChange(() => lifecycle.enterForeground());
   expect(lifecycle.reloadApp).not.toHaveBeenCalled();
   await pressButton('Save');
 
@@ -41,7 +40,7 @@ test('"Add note" over another tracker\'s open form edits the logged entry', asyn
 
   await pressButton('Add note');
 
-  expect(screen.getByRole('heading', { name: 'Edit entry' })).toBeOnTheScreen();
+  expect(getHeading('Edit entry')).toBeOnTheScreen();
 });
 
 test('a log does not replace settings that failed to read', async () => {
@@ -67,5 +66,5 @@ test('a tracker whose reminder has no time can be saved', async () => {
   await enterText('Name', 'Boston fern');
   await pressButton('Save');
 
-  expect(screen.getByRole('heading', { name: 'Boston fern' })).toBeOnTheScreen();
+  expect(getHeading('Boston fern')).toBeOnTheScreen();
 });

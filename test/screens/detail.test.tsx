@@ -11,6 +11,7 @@ import {
   pressElement,
   selectOption,
 } from '../support/launch-app';
+import { getButton } from '../support/queries';
 
 async function openFerns(daysAgo) {
   const services = await launchApp({ trackers: [buildDatasetTracker('Ferns', { daysAgo })] });
@@ -140,7 +141,7 @@ describe('the entry form', () => {
 
     await selectOption('Today');
 
-    expect(screen.getByRole('button', { name: /^Time,/ })).toHaveTextContent(/9:41/);
+    expect(getButton(/^Time,/)).toHaveTextContent(/9:41/);
   });
 
   test('counts the characters of the note', async () => {

@@ -1,11 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDatasetTracker } from '../support/builders';
+import { buildDatasetTracker, buildNumberedTrackers } from '../support/builders';
 import {
   enterText,
   fireAccessibilityAction,
-  getCard,
-  getCardNames,
   launchApp,
   openDetail,
   pickDateTime,
@@ -13,6 +11,7 @@ import {
   restartApp,
   selectOption,
 } from '../support/launch-app';
+import { getCard, getCardNames } from '../support/queries';
 import { getTimeDaysAgo } from '../support/time';
 
 const FERNS = buildDatasetTracker('Ferns', { category: 'plants', daysAgo: [9, 7, 5] });
@@ -49,9 +48,7 @@ describe('sorting', () => {
   });
 
   test('a long manual list is reordered on its own screen', async () => {
-    const trackers = Array.from({ length: 21 }, (_, index) =>
-      buildDatasetTracker(`Chore ${index}`),
-    );
+    const trackers = buildNumberedTrackers(21);
     await launchApp({ trackers, settings: { sortMode: 'manual' } });
 
     await pressButton('Reorder trackers');

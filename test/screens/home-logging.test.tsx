@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import { COMPLETION_DURATION_MS } from '@/constants/animations';
 
@@ -8,13 +9,12 @@ import {
   advanceTime,
   fireAccessibilityAction,
   fireGesture,
-  getCard,
-  getCardNames,
   holdToLog,
   launchApp,
   pressButton,
   restartApp,
 } from '../support/launch-app';
+import { getCard, getCardNames } from '../support/queries';
 import { NOW, parseTime, setTimeZone } from '../support/time';
 
 const launchWithFerns = (options) =>
@@ -31,7 +31,7 @@ test('an evening log shows its local date', async () => {
   await launchApp({ now: '2026-06-09T18:00', trackers: [buildDatasetTracker('Ferns')] });
 
   await holdToLog('ferns');
-  await advanceTime(5 * 3_600_000);
+  await advanceTime(5 * millisecondsInHour);
 
   expect(getCard('Ferns')).toHaveAccessibleName(/^Ferns, Today, Tue, Jun 9/);
 });

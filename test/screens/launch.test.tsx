@@ -2,13 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
 
 import { buildDatasetTracker } from '../support/builders';
-import {
-  getCardNames,
-  launchApp,
-  pressButton,
-  restartApp,
-  selectOption,
-} from '../support/launch-app';
+import { launchApp, pressButton, restartApp, selectOption } from '../support/launch-app';
+import { getCardNames } from '../support/queries';
 import { prepareServices } from '../support/test-services';
 
 const prepareFerns = () =>

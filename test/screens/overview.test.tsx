@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDatasetTracker } from '../support/builders';
+import { buildDatasetTracker, buildNumberedTrackers, buildWeeklyFerns } from '../support/builders';
 import {
   holdToLog,
   launchApp,
@@ -9,9 +9,8 @@ import {
   pressButton,
   pressElement,
 } from '../support/launch-app';
-import { getRowLabels } from '../support/list-rows';
+import { getHeading, getRowLabels } from '../support/queries';
 
-const buildFerns = () => buildDatasetTracker('Water ferns', { daysAgo: [19, 12, 5] });
 const getMonthChart = () => screen.getByRole('img', { name: /^Entries by month/ });
 
 function formatFernsLabel(usualInterval, lastFourWeeks) {
@@ -29,12 +28,12 @@ test('without an entry, the empty state leads back to the trackers', async () =>
 
   await pressButton('Go to your trackers');
 
-  expect(screen.getByRole('heading', { name: 'Your trackers' })).toBeOnTheScreen();
+  expect(getHeading('Your trackers')).toBeOnTheScreen();
 });
 
 test('the totals count all entries and the active trackers', async () => {
   await openOverview([
-    buildFerns(),
+    buildWeeklyFerns(),
     buildDatasetTracker('Mow the lawn', { daysAgo: [380, 120], archived: true }),
   ]);
 
@@ -44,7 +43,7 @@ test('the totals count all entries and the active trackers', async () => {
 });
 
 test('the month chart has a text alternative', async () => {
-  await openOverview([buildFerns()]);
+  await openOverview([buildWeeklyFerns()]);
 
   expect(getMonthChart()).toHaveAccessibleName(
     /February 2026: 0 entries\..* December 2026: 2 entries\. January 2027: 1 entry\.$/,
@@ -52,7 +51,7 @@ test('the month chart has a text alternative', async () => {
 });
 
 test('pressing a column names its month and count', async () => {
-  await openOverview([buildFerns()]);
+  await openOverview([buildWeeklyFerns()]);
 
   await pressElement(screen.getAllByTestId('chart-column')[10]);
 
@@ -60,7 +59,7 @@ test('pressing a column names its month and count', async () => {
 });
 
 test('a row has the usual interval and the last 12 weeks, and opens Detail', async () => {
-  await openOverview([buildFerns()]);
+  await openOverview([buildWeeklyFerns()]);
 
   await pressButton(formatFernsLabel('every 7 days', '1, 1, 1, 0'));
 
@@ -69,7 +68,7 @@ test('a row has the usual interval and the last 12 weeks, and opens Detail', asy
 
 describe('the totals, the chart and the row follow', () => {
   test('an edit', async () => {
-    await openOverview([buildFerns()]);
+    await openOverview([buildWeeklyFerns()]);
     await pressButton(/^Water ferns,/);
 
     await pressButton(/^Wednesday, Dec 23,/);
@@ -84,7 +83,7 @@ describe('the totals, the chart and the row follow', () => {
   });
 
   test('a deletion', async () => {
-    await openOverview([buildFerns()]);
+    await openOverview([buildWeeklyFerns()]);
     await pressButton(/^Water ferns,/);
 
     await pressButton(/^Wednesday, Dec 30,/);
@@ -100,7 +99,7 @@ describe('the totals, the chart and the row follow', () => {
   });
 
   test('an undo', async () => {
-    await launchApp({ trackers: [buildFerns()] });
+    await launchApp({ trackers: [buildWeeklyFerns()] });
     await holdToLog('water-ferns');
     await openTab('Overview');
     expect(screen.getByLabelText('Last 30 days, 4 entries')).toBeOnTheScreen();
@@ -114,7 +113,7 @@ describe('the totals, the chart and the row follow', () => {
 });
 
 test('a hidden Overview is not updated until it is shown again', async () => {
-  await openOverview([buildFerns()]);
+  await openOverview([buildWeeklyFerns()]);
   await openTab('Trackers');
 
   await holdToLog('water-ferns');
@@ -127,11 +126,7 @@ test('a hidden Overview is not updated until it is shown again', async () => {
 });
 
 test('with 200 trackers, only rows near the viewport are mounted', async () => {
-  await openOverview(
-    Array.from({ length: 200 }, (_, index) =>
-      buildDatasetTracker(`Chore ${index}`, { daysAgo: [5] }),
-    ),
-  );
+  await openOverview(buildNumberedTrackers(200, { daysAgo: [5] }));
 
   expect(screen.getAllByTestId('overview-row').length).toBeLessThan(30);
 });

@@ -1,8 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildEntitlement } from '../../dev/FakeBilling';
-import { advanceTime, launchApp, pressButton, selectOption } from '../support/launch-app';
+import {
+  advanceTime,
+  applyChange,
+  launchApp,
+  pressButton,
+  selectOption,
+} from '../support/launch-app';
 import { buildActiveTrackers } from '../support/premium';
+import { getButton, getHeading, getOption } from '../support/queries';
 
 const UNAVAILABLE_MESSAGE = 'Store unavailable, check your connection';
 
@@ -11,11 +18,6 @@ async function openPaywall(switches) {
   Object.assign(services.billing, switches);
   await pressButton('Add tracker');
   return services;
-}
-
-async function applyChange(change) {
-  act(change);
-  await advanceTime();
 }
 
 const queryContinueButton = () => screen.queryByRole('button', { name: 'Continue' });
@@ -38,7 +40,7 @@ describe('plans', () => {
   test('mention no family where the store cannot share them', async () => {
     await openPaywall({ products: [{ id: 'monthly', price: '1,99 €', isFamilyShareable: false }] });
 
-    expect(screen.getByRole('radio', { name: /^Monthly, 1,99 € a month/ })).toBeChecked();
+    expect(getOption(/^Monthly, 1,99 € a month/)).toBeChecked();
     expect(screen.queryByText(/family/i)).toBeNull();
   });
 
@@ -111,7 +113,7 @@ describe('a purchase', () => {
     await pressButton('Continue');
 
     expect(queryContinueButton()).toBeBusy();
-    expect(screen.getByRole('radio', { name: /^Monthly/ })).toBeDisabled();
+    expect(getOption(/^Monthly/)).toBeDisabled();
   });
 
   test('shows no error if cancelled', async () => {
@@ -146,7 +148,7 @@ describe('a purchase', () => {
     await advanceTime(2000);
 
     expect(screen.getByText('Premium is unlocked')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Add tracker' })).toBeOnTheScreen();
+    expect(getButton('Add tracker')).toBeOnTheScreen();
   });
 });
 
@@ -209,5 +211,5 @@ test('Privacy opens while the store is unavailable', async () => {
 
   await pressButton('Privacy');
 
-  expect(screen.getByRole('heading', { name: 'Privacy' })).toBeOnTheScreen();
+  expect(getHeading('Privacy')).toBeOnTheScreen();
 });

@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  enterText,
-  getCardNames,
-  launchApp,
-  openDetail,
-  pressButton,
-  selectOption,
-} from '../support/launch-app';
+import { enterText, launchApp, openDetail, pressButton, selectOption } from '../support/launch-app';
 import { buildActiveTrackers } from '../support/premium';
+import { getCardNames, getHeading, getOption } from '../support/queries';
 
 test('with 3 active trackers, Add tracker opens the Paywall and creates nothing', async () => {
   await launchApp({ trackers: buildActiveTrackers(3) });
@@ -29,7 +23,7 @@ test('after archiving one of 3 trackers, Add tracker opens', async () => {
 
   await pressButton('Add tracker');
 
-  expect(screen.getByRole('heading', { name: 'Add tracker' })).toBeOnTheScreen();
+  expect(getHeading('Add tracker')).toBeOnTheScreen();
 });
 
 test('offline, the Paywall shows that the store is unavailable', async () => {
@@ -55,6 +49,6 @@ test('a yearly purchase allows a fourth tracker and a premium theme', async () =
   await pressButton('Settings');
   await selectOption(/^Dusk/);
 
-  expect(screen.getByRole('radio', { name: /^Dusk/ })).toBeChecked();
+  expect(getOption(/^Dusk/)).toBeChecked();
   expect(billing.entitlement.source).toBe('yearly');
 });

@@ -1,11 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildDatasetTracker } from '../support/builders';
 import {
-  advanceTime,
+  applyChange,
   enterText,
-  getCard,
-  getCardNames,
   holdToLog,
   launchApp,
   openDetail,
@@ -15,12 +13,12 @@ import {
   selectOption,
 } from '../support/launch-app';
 import { buildActiveTrackers } from '../support/premium';
+import { getButton, getCard, getCardNames, getHeading } from '../support/queries';
 
 const ARCHIVED_TRACKER = buildDatasetTracker('Mow lawn', { archived: true });
 
 async function reportLapse(billing) {
-  act(() => billing.setEntitlementSource('none'));
-  await advanceTime();
+  await applyChange(() => billing.setEntitlementSource('none'));
 }
 
 function queryPaywall() {
@@ -47,7 +45,7 @@ describe('unarchiving at the limit', () => {
 
     await pressButton('Close');
 
-    expect(screen.getByRole('button', { name: 'Unarchive Mow lawn' })).toBeOnTheScreen();
+    expect(getButton('Unarchive Mow lawn')).toBeOnTheScreen();
   });
 });
 
@@ -151,10 +149,9 @@ describe('after a lapse with 5 active trackers', () => {
 
 test('a family member is not limited', async () => {
   const { billing } = await launchApp({ trackers: buildActiveTrackers(3) });
-  act(() => billing.setEntitlementSource('family'));
-  await advanceTime();
+  await applyChange(() => billing.setEntitlementSource('family'));
 
   await pressButton('Add tracker');
 
-  expect(screen.getByRole('heading', { name: 'Add tracker' })).toBeOnTheScreen();
+  expect(getHeading('Add tracker')).toBeOnTheScreen();
 });

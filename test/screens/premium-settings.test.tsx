@@ -1,27 +1,23 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { buildEntitlement } from '../../dev/FakeBilling';
-import { advanceTime, launchApp, pressButton, restartApp } from '../support/launch-app';
+import { applyChange, openSettings, pressButton, restartApp } from '../support/launch-app';
 import { grantPremium } from '../support/premium';
+import { getButton, getHeading } from '../support/queries';
 import { prepareServices } from '../support/test-services';
 
-const DAY_MS = 24 * 3_600_000;
-
-async function openSettings(source) {
+async function openSettingsWithPlan(source) {
   const services = await prepareServices();
   if (source) await grantPremium(services, source);
-  await launchApp({ services });
-  await pressButton('Settings');
-  return services;
+  return openSettings({ services });
 }
 
 async function reopenSettingsAfter(services, dayCount) {
-  jest.setSystemTime(Date.now() + dayCount * DAY_MS);
+  jest.setSystemTime(Date.now() + dayCount * millisecondsInDay);
   await restartApp(services);
   await pressButton('Settings');
 }
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 describe('the current plan', () => {
   test.each([
@@ -31,28 +27,27 @@ describe('the current plan', () => {
     ['lifetime', /^Premium, lifetime/],
     ['family', /^Premium, family, Shared with you/],
   ])('is shown for the source %s', async (source, expectedLabel) => {
-    await openSettings(source);
+    await openSettingsWithPlan(source);
 
     expect(getButton(expectedLabel)).toBeOnTheScreen();
   });
 
   test('shows no past date in a billing grace period', async () => {
-    await reopenSettingsAfter(await openSettings('monthly'), 35);
+    await reopenSettingsAfter(await openSettingsWithPlan('monthly'), 35);
 
     expect(getButton('Premium, monthly, Your subscription is active')).toBeOnTheScreen();
   });
 
   test('shows a lapse', async () => {
-    const { billing } = await openSettings('monthly');
+    const { billing } = await openSettingsWithPlan('monthly');
 
-    act(() => billing.setEntitlementSource('none'));
-    await advanceTime();
+    await applyChange(() => billing.setEntitlementSource('none'));
 
     expect(getButton(/^Premium has ended/)).toBeOnTheScreen();
   });
 
   test('asks for a connection after 7 days without the store', async () => {
-    const services = await openSettings('yearly');
+    const services = await openSettingsWithPlan('yearly');
     services.billing.isOffline = true;
 
     await reopenSettingsAfter(services, 8);
@@ -61,7 +56,7 @@ describe('the current plan', () => {
   });
 
   test('shows a pending purchase', async () => {
-    const { billing } = await openSettings();
+    const { billing } = await openSettingsWithPlan();
     billing.isApprovalRequired = true;
 
     await pressButton(/^Free plan/);
@@ -72,11 +67,11 @@ describe('the current plan', () => {
   });
 
   test('offers a subscriber no second purchase', async () => {
-    await openSettings('monthly');
+    await openSettingsWithPlan('monthly');
 
     await pressButton(/^Premium, monthly/);
 
-    expect(screen.getByRole('heading', { name: 'You have Premium' })).toBeOnTheScreen();
+    expect(getHeading('You have Premium')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
   });
 });
@@ -87,7 +82,7 @@ test.each([
   [{ isOffline: true }, 'Store unavailable, check your connection'],
   [{ refusal: 'failed' }, /^Couldn't restore/],
 ])('Restore purchases with %j shows %s', async (switches, expectedMessage) => {
-  const { billing } = await openSettings();
+  const { billing } = await openSettingsWithPlan();
   Object.assign(billing, switches);
 
   await pressButton('Restore purchases');
@@ -96,7 +91,7 @@ test.each([
 });
 
 test("Manage subscription opens the store's management", async () => {
-  const { billing } = await openSettings('yearly');
+  const { billing } = await openSettingsWithPlan('yearly');
   const manageSubscription = jest.spyOn(billing, 'manageSubscription');
 
   await pressButton('Manage subscription');
@@ -105,7 +100,7 @@ test("Manage subscription opens the store's management", async () => {
 });
 
 test('a failure of Manage subscription is shown', async () => {
-  const { billing } = await openSettings('yearly');
+  const { billing } = await openSettingsWithPlan('yearly');
   billing.refusal = 'failed';
 
   await pressButton('Manage subscription');

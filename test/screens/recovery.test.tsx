@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDatasetTracker } from '../support/builders';
-import { advanceTime, getCard, launchApp, pressButton, restartApp } from '../support/launch-app';
+import { advanceTime, launchApp, pressButton, restartApp } from '../support/launch-app';
+import { getCard } from '../support/queries';
 
 async function launchAfterDataLoss() {
   const services = await launchApp({ trackers: [buildDatasetTracker('Mop', { daysAgo: [9, 2] })] });

@@ -1,21 +1,21 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   advanceTime,
-  getCard,
+  applyChange,
   launchApp,
   openDetail,
   pressButton,
   restartApp,
 } from '../support/launch-app';
-import { buildAfterDays, buildFerns, buildFernsRequest } from '../support/reminders';
+import { getCard } from '../support/queries';
+import { buildAfterDays, buildFernsRequest, buildFernsWithReminder } from '../support/reminders';
 import { createTestServices } from '../support/test-services';
 
-const DUE_FERNS = buildFerns(buildAfterDays(5));
+const DUE_FERNS = buildFernsWithReminder(buildAfterDays(5));
 
 async function sendResponse({ reminders }, action, trackerId = 'water-ferns') {
-  act(() => reminders.sendResponse({ trackerId, action }));
-  await advanceTime();
+  await applyChange(() => reminders.sendResponse({ trackerId, action }));
 }
 
 function launchFromResponse(action, { trackerId = 'water-ferns', tracker = DUE_FERNS } = {}) {
@@ -71,7 +71,7 @@ test('Log it can be undone', async () => {
 });
 
 test('Log it adds no entry to an archived tracker', async () => {
-  await launchFromResponse('log', { tracker: buildFerns({ archived: true }) });
+  await launchFromResponse('log', { tracker: buildFernsWithReminder({ archived: true }) });
 
   expect(screen.getAllByTestId('entry-row')).toHaveLength(1);
 });

@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildDatasetTracker } from '../support/builders';
 import {
   advanceTime,
+  applyChange,
   enterText,
-  getCard,
   holdToLog,
   launchApp,
   openDetail,
@@ -13,7 +13,13 @@ import {
   restartApp,
   selectOption,
 } from '../support/launch-app';
-import { buildAfterDays, buildFerns, buildFernsRequest, buildRepeat } from '../support/reminders';
+import { getCard, getOption } from '../support/queries';
+import {
+  buildAfterDays,
+  buildFernsRequest,
+  buildFernsWithReminder,
+  buildRepeat,
+} from '../support/reminders';
 import { createTestServices } from '../support/test-services';
 
 const FERNS_WITHOUT_REMINDER = buildDatasetTracker('Water ferns', { daysAgo: [5] });
@@ -32,7 +38,7 @@ async function openForm(tracker = FERNS_WITHOUT_REMINDER, reminderSwitches) {
 }
 
 test('a log leaves one reminder pending, 7 days later at 09:00', async () => {
-  const { reminders } = await launchWithTracker(buildFerns());
+  const { reminders } = await launchWithTracker(buildFernsWithReminder());
 
   await holdToLog('water-ferns');
 
@@ -44,7 +50,7 @@ describe('the form', () => {
     const { reminders } = await launchApp();
     await pressButton('Use a template');
     await pressButton(/^Change bed sheets/);
-    expect(screen.getByRole('radio', { name: 'Off' })).toBeChecked();
+    expect(getOption('Off')).toBeChecked();
 
     await pressButton(/^Remind me after 14 days/);
     expect(screen.getByText(/^Next reminder: Mon, Jan 25, 9:00\sAM$/)).toBeOnTheScreen();
@@ -55,7 +61,7 @@ describe('the form', () => {
   });
 
   test('offers the usual interval while the days differ from it', async () => {
-    await openForm(buildFerns({ daysAgo: [25, 15, 5] }));
+    await openForm(buildFernsWithReminder({ daysAgo: [25, 15, 5] }));
 
     await pressButton('Use your usual 10 days');
 
@@ -92,7 +98,7 @@ describe('the form', () => {
   });
 
   test('restores the saved reminder after Off, so closing asks nothing', async () => {
-    await openForm(buildFerns(buildRepeat(4, '2027-01-02', '18:00')));
+    await openForm(buildFernsWithReminder(buildRepeat(4, '2027-01-02', '18:00')));
 
     await selectOption('Off');
     await selectOption('Repeat');
@@ -106,7 +112,7 @@ describe('the form', () => {
     ['0', 'Choose from 1 to 3,650 days'],
     ['3651', 'Choose from 1 to 3,650 days'],
   ])('refuses "%s" days', async (text, message) => {
-    const { reminders } = await openForm(buildFerns());
+    const { reminders } = await openForm(buildFernsWithReminder());
 
     await enterText('Number of days', text);
     await pressButton('Save');
@@ -116,7 +122,7 @@ describe('the form', () => {
   });
 
   test('saves Off after invalid days', async () => {
-    const { reminders } = await openForm(buildFerns());
+    const { reminders } = await openForm(buildFernsWithReminder());
 
     await enterText('Number of days', '0');
     await selectOption('Off');
@@ -126,7 +132,7 @@ describe('the form', () => {
   });
 
   test('compares a new time with the current time, not the time at which it opened', async () => {
-    await openForm(buildFerns(buildAfterDays(5, '18:00')));
+    await openForm(buildFernsWithReminder(buildAfterDays(5, '18:00')));
     await advanceTime(120_000);
 
     await pressButton(/^Reminder time/);
@@ -136,7 +142,7 @@ describe('the form', () => {
   });
 
   test('says that a passed reminder follows the next entry', async () => {
-    await openForm(buildFerns(buildAfterDays(3)));
+    await openForm(buildFernsWithReminder(buildAfterDays(3)));
 
     expect(screen.getByText(/The next reminder follows your next entry/)).toBeOnTheScreen();
   });
@@ -170,21 +176,22 @@ describe('permission', () => {
   });
 
   test("a grant in the system settings removes Home's banner and schedules", async () => {
-    const { reminders, lifecycle } = await launchWithTracker(buildFerns(), {
+    const { reminders, lifecycle } = await launchWithTracker(buildFernsWithReminder(), {
       permission: 'denied',
     });
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
 
     reminders.permission = 'granted';
-    act(() => lifecycle.enterForeground());
-    await advanceTime();
+    await applyChange(() => lifecycle.enterForeground());
 
     expect(screen.queryByText('Notifications are off')).toBeNull();
     expect(reminders.pending).toHaveLength(1);
   });
 
   test("Home's banner requests it on a new phone", async () => {
-    const { reminders } = await launchWithTracker(buildFerns(), { permission: 'undetermined' });
+    const { reminders } = await launchWithTracker(buildFernsWithReminder(), {
+      permission: 'undetermined',
+    });
 
     await pressButton('Allow notifications');
 
@@ -194,7 +201,7 @@ describe('permission', () => {
 
   test.each([
     ['no reminder', FERNS_WITHOUT_REMINDER],
-    ['only an archived reminder', buildFerns({ archived: true })],
+    ['only an archived reminder', buildFernsWithReminder({ archived: true })],
   ])('Home shows no banner with %s', async (_, tracker) => {
     await launchWithTracker(tracker, { permission: 'denied' });
 

@@ -1,22 +1,7 @@
-import { screen } from '@testing-library/react-native';
-
 import { THEMES } from '@/constants/themes';
 
-import {
-  launchApp,
-  pressButton,
-  pressElement,
-  restartApp,
-  selectOption,
-} from '../support/launch-app';
-
-async function openSettings(options) {
-  const services = await launchApp(options);
-  await pressButton('Settings');
-  return services;
-}
-
-const getOption = (name) => screen.getByRole('radio', { name });
+import { openSettings, pressButton, restartApp, selectOption } from '../support/launch-app';
+import { getOption } from '../support/queries';
 
 test('a free theme changes the colors at once', async () => {
   const services = await openSettings();
@@ -59,7 +44,7 @@ test('the theme that opened the Paywall is applied after a purchase', async () =
 test.each(['Dusk', 'Clay'])('%s is selectable after a yearly purchase', async (label) => {
   await openSettings();
   await selectOption('Fern, Premium');
-  await pressElement(getOption(/^Yearly/));
+  await selectOption(/^Yearly/);
   await pressButton('Continue');
 
   await selectOption(label);

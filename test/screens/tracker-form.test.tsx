@@ -4,8 +4,6 @@ import { buildDatasetTracker } from '../support/builders';
 import {
   advanceTime,
   enterText,
-  getCard,
-  getCardNames,
   launchApp,
   openDetail,
   pickDateTime,
@@ -13,6 +11,7 @@ import {
   restartApp,
   selectOption,
 } from '../support/launch-app';
+import { getButton, getCard, getCardNames, getHeading, getOption } from '../support/queries';
 
 async function openBlankForm() {
   const services = await launchApp();
@@ -35,7 +34,7 @@ describe('templates', () => {
 
     await pressButton('Add tracker');
 
-    expect(screen.getByRole('button', { name: /In use$/ })).toHaveTextContent(/Water ferns/);
+    expect(getButton(/In use$/)).toHaveTextContent(/Water ferns/);
   });
 
   test('a search without a match starts a tracker with that name', async () => {
@@ -76,7 +75,7 @@ test('a blank name gets a message and the draft stays', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Give this tracker a name/);
-  expect(screen.getByRole('radio', { name: 'Pets' })).toBeChecked();
+  expect(getOption('Pets')).toBeChecked();
 });
 
 test('a future "Last done" gets a message', async () => {
@@ -91,7 +90,7 @@ test('a future "Last done" gets a message', async () => {
 test('a double tap on Save creates one tracker', async () => {
   await openBlankForm();
   await enterText('Name', 'Piano');
-  const saveButton = screen.getByRole('button', { name: 'Save' });
+  const saveButton = getButton('Save');
 
   fireEvent.press(saveButton);
   fireEvent.press(saveButton);
@@ -118,7 +117,7 @@ test('a rename returns to Detail with the new name', async () => {
   await enterText('Name', 'Boston fern');
   await pressButton('Save');
 
-  expect(screen.getByRole('heading', { name: 'Boston fern' })).toBeOnTheScreen();
+  expect(getHeading('Boston fern')).toBeOnTheScreen();
 });
 
 test('"Keep editing" keeps the draft', async () => {
@@ -138,7 +137,7 @@ test('"Discard" leaves the tracker as it was', async () => {
   await pressButton('Close');
   await pressButton('Discard');
 
-  expect(screen.getByRole('heading', { name: 'Ferns' })).toBeOnTheScreen();
+  expect(getHeading('Ferns')).toBeOnTheScreen();
 });
 
 test('the delete confirmation names what it deletes', async () => {

@@ -1,15 +1,16 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 
 import { buildDatasetTracker } from '../support/builders';
 import {
   advanceTime,
-  getCard,
+  applyChange,
   launchApp,
   openTab,
   pressButton,
   restartApp,
 } from '../support/launch-app';
+import { getButton, getCard, getHeading } from '../support/queries';
 
 jest.mock('expo-linking', () => ({
   addEventListener: jest.fn(() => ({ remove: jest.fn() })),
@@ -30,13 +31,12 @@ function launchWithLink(url) {
 
 async function receiveLink(url) {
   const [, listener] = Linking.addEventListener.mock.lastCall;
-  act(() => listener({ url }));
-  await advanceTime();
+  await applyChange(() => listener({ url }));
 }
 
 function expectDetail(name) {
-  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Add past entry' })).toBeOnTheScreen();
+  expect(getHeading(name)).toBeOnTheScreen();
+  expect(getButton('Add past entry')).toBeOnTheScreen();
 }
 
 test('a link at a cold start opens Detail, and Back leads to Home', async () => {

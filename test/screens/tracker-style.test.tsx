@@ -10,6 +10,7 @@ import {
   restartApp,
   selectOption,
 } from '../support/launch-app';
+import { getOption } from '../support/queries';
 
 async function openForm({ isPremium = false, ...fields } = {}) {
   const tracker = buildDatasetTracker('Water ferns', {
@@ -36,7 +37,6 @@ async function enterCustomColor(text) {
   await pressButton('Use this color');
 }
 
-const getOption = (name) => screen.getByRole('radio', { name });
 const getSuggestionLabels = () =>
   within(screen.getByLabelText('Icon'))
     .getAllByRole('radio')

@@ -3,14 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { buildDatasetTracker } from '../support/builders';
 import {
   advanceTime,
-  getCard,
-  getCardNames,
   launchApp,
   openDetail,
+  openSettings,
   pressButton,
   pressElement,
   selectOption,
 } from '../support/launch-app';
+import { getButton, getCard, getCardNames } from '../support/queries';
 import { createTestServices } from '../support/test-services';
 import { CSV_HEADER } from '../support/transfer';
 
@@ -18,12 +18,6 @@ const TRACKERS = [
   buildDatasetTracker('Water ferns', { daysAgo: [8, 4] }),
   buildDatasetTracker('Vacuum', { daysAgo: [3] }),
 ];
-
-async function openSettings(options) {
-  const services = await launchApp(options);
-  await pressButton('Settings');
-  return services;
-}
 
 async function openImport(content, options) {
   const services = await openSettings(options);
@@ -84,7 +78,7 @@ describe('export', () => {
 
     await pressButton('Export CSV');
 
-    expect(screen.getByRole('button', { name: 'Export JSON' })).toBeDisabled();
+    expect(getButton('Export JSON')).toBeDisabled();
   });
 });
 
@@ -123,7 +117,7 @@ describe('import', () => {
     await pressButton('Cancel');
     await advanceTime(5000);
 
-    expect(screen.getByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+    expect(getButton('Choose a file')).toBeOnTheScreen();
   });
 
   test('every skipped row can be listed', async () => {

@@ -5,10 +5,11 @@ import { buildDatasetTracker } from '../support/builders';
 import {
   advanceTime,
   enterText,
-  launchApp,
+  openSettings,
   pressButton,
   selectOption,
 } from '../support/launch-app';
+import { getButton, getOption } from '../support/queries';
 
 const TRACKERS = [
   buildDatasetTracker('Change sheets', { daysAgo: [17] }),
@@ -16,8 +17,7 @@ const TRACKERS = [
 ];
 
 async function openWidgetSettings(options = { trackers: TRACKERS }) {
-  const services = await launchApp(options);
-  await pressButton('Settings');
+  const services = await openSettings(options);
   await pressButton('Widgets');
   return services;
 }
@@ -44,7 +44,7 @@ test('assigning a slot updates its row and the widgets', async () => {
   await selectOption(/^Water ferns/);
   await advanceTime(1000);
 
-  expect(screen.getByRole('button', { name: 'Slot 1, Water ferns, Chosen' })).toBeOnTheScreen();
+  expect(getButton('Slot 1, Water ferns, Chosen')).toBeOnTheScreen();
   expect(widgets.data.slots.map((tracker) => tracker?.name)).toEqual([
     'Water ferns',
     'Change sheets',
@@ -62,9 +62,7 @@ test('Automatic clears an assignment', async () => {
   await pressButton(/^Slot 1/);
   await selectOption(/^Automatic/);
 
-  expect(
-    screen.getByRole('button', { name: 'Slot 1, Change sheets, Automatic' }),
-  ).toBeOnTheScreen();
+  expect(getButton('Slot 1, Change sheets, Automatic')).toBeOnTheScreen();
 });
 
 test('a slot whose tracker was deleted is automatic', async () => {
@@ -75,7 +73,7 @@ test('a slot whose tracker was deleted is automatic', async () => {
 
   await pressButton('Slot 1, Change sheets, Automatic');
 
-  expect(screen.getByRole('radio', { name: /^Automatic/ })).toBeChecked();
+  expect(getOption(/^Automatic/)).toBeChecked();
 });
 
 test('an archived tracker cannot be assigned', async () => {
@@ -98,7 +96,7 @@ test('a search finds a tracker past the listed ones', async () => {
 
   await enterText('Search trackers', 'plant 45');
 
-  expect(screen.getByRole('radio', { name: /^Plant 45/ })).toBeOnTheScreen();
+  expect(getOption(/^Plant 45/)).toBeOnTheScreen();
 });
 
 test('without trackers, the screen leads to the templates', async () => {
@@ -106,5 +104,5 @@ test('without trackers, the screen leads to the templates', async () => {
 
   await pressButton('Add a tracker');
 
-  expect(screen.getByRole('radio', { name: 'Plants' })).toBeOnTheScreen();
+  expect(getOption('Plants')).toBeOnTheScreen();
 });

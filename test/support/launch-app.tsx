@@ -4,11 +4,18 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { App } from '@/app';
 
+import { getButton, getOption } from './queries';
 import { prepareServices } from './test-services';
 
 /** Lets pending promises, and timers due within `durationMs`, run and render. */
 export async function advanceTime(durationMs = 50) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Calls the synchronous `change` inside `act`, then lets its effects run and render. */
+export async function applyChange(change) {
+  act(change);
+  await advanceTime();
 }
 
 async function renderApp(services) {
@@ -35,11 +42,18 @@ export async function pressElement(element) {
 }
 
 export async function pressButton(name) {
-  await pressElement(screen.getByRole('button', { name }));
+  await pressElement(getButton(name));
 }
 
 export async function selectOption(name) {
-  await pressElement(screen.getByRole('radio', { name }));
+  await pressElement(getOption(name));
+}
+
+/** Calls `launchApp` with `options`, opens Settings and returns the fakes. */
+export async function openSettings(options) {
+  const services = await launchApp(options);
+  await pressButton('Settings');
+  return services;
 }
 
 export async function openTab(name) {
@@ -54,19 +68,17 @@ export async function enterText(label, text) {
 /** Answers the open date or time picker with a local ISO 8601 date and time. */
 export async function pickDateTime(mode, text) {
   const { onChange, onClose } = screen.getByTestId(`${mode}-picker`).props;
-  act(() => {
+  await applyChange(() => {
     onChange(new Date(text));
     onClose();
   });
-  await advanceTime();
 }
 
 export async function fireGesture(
   testId,
   events = [{ state: State.BEGAN }, { state: State.ACTIVE }, { state: State.END }],
 ) {
-  act(() => fireGestureHandler(getByGestureTestId(testId), events));
-  await advanceTime();
+  await applyChange(() => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
 /** Completes a hold on a tracker's card, or on Detail's button for `log-button`. */
@@ -81,18 +93,4 @@ export async function openDetail(trackerId) {
 export async function fireAccessibilityAction(element, actionName) {
   fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
   await advanceTime();
-}
-
-export function getCard(name) {
-  return screen.getByRole('button', { name: new RegExp(`^${name},`) });
-}
-
-/** Returns the names on Home's cards, from top to bottom. */
-export function getCardNames() {
-  const getListIndex = (element) =>
-    element ? (element.props.index ?? getListIndex(element.parent)) : 0;
-  return screen
-    .queryAllByTestId('tracker-card')
-    .sort((a, b) => getListIndex(a) - getListIndex(b))
-    .map((card) => card.props['aria-label'].split(',')[0]);
 }

@@ -10,7 +10,7 @@ export function buildRepeat(reminderDays, reminderStartDate, reminderTime = '09:
 }
 
 /** Returns the dataset tracker `water-ferns`, last logged 5 days ago and due in 2. */
-export function buildFerns(fields) {
+export function buildFernsWithReminder(fields) {
   return buildDatasetTracker('Water ferns', { daysAgo: [5], ...buildAfterDays(7), ...fields });
 }
 

@@ -1,5 +1,8 @@
+import { parseIsoDate } from '@/lib/days';
+
 /** Monday, 11 January 2027 at 9:41 local time: the current time of a test that sets no other. */
 export const NOW = '2027-01-11T09:41';
+export const TODAY = parseIsoDate(NOW.slice(0, 10));
 
 /** Sets the zone of `Date` until the end of the current test. */
 export function setTimeZone(timeZone) {

@@ -1,5 +1,6 @@
 import { resolveSlots } from '@/lib/widgets/slots';
 
+import { convertToKebabCase } from './builders';
 import { getTimeDaysAgo } from './time';
 
 export const LONG_NAME = 'Descale the espresso machine and replace its water filter to';
@@ -7,7 +8,7 @@ export const LONG_NAME = 'Descale the espresso machine and replace its water fil
 /** Returns a snapshot item whose id is its name in kebab case. `daysAgo` is `null` for no entry. */
 export function buildWidgetTracker(name, daysAgo) {
   return {
-    trackerId: name.toLowerCase().replaceAll(' ', '-'),
+    trackerId: convertToKebabCase(name),
     name,
     icon: 'sprout-outline',
     color: '#34D399',

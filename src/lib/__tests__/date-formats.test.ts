@@ -1,8 +1,7 @@
-import { parseTime } from '../../../test/support/time';
+import { parseTime, TODAY } from '../../../test/support/time';
 import { createDateFormats } from '../date-formats';
 import { parseIsoDate } from '../days';
 
-const TODAY = parseIsoDate('2027-01-11');
 const createFormats = (languageTag, uses24HourClock = null) =>
   createDateFormats({ languageTag, uses24HourClock, firstWeekday: 0 });
 

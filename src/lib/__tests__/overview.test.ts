@@ -1,14 +1,12 @@
 import { buildHistories, countEntryReads } from '../../../test/support/build-histories';
-import { getTimeDaysAgo, NOW, parseTime } from '../../../test/support/time';
-import { formatIsoDate, parseIsoDate } from '../days';
+import { getTimeDaysAgo, NOW, parseTime, TODAY } from '../../../test/support/time';
+import { formatIsoDate } from '../days';
 import {
   formatUsualInterval,
   getOverviewTrackers,
   getTotals,
   getWeekBoundaries,
 } from '../overview';
-
-const TODAY = parseIsoDate(NOW.slice(0, 10));
 
 function getTotalsOfTimes(times) {
   return getTotals(

@@ -1,9 +1,7 @@
 import { buildHistory } from '../../../test/support/builders';
-import { parseIsoDate } from '../days';
+import { TODAY } from '../../../test/support/time';
 import { buildTracker } from '../model';
 import { reorderTrackers, sortTrackers } from '../tracker-order';
-
-const TODAY = parseIsoDate('2027-01-11');
 
 function getSortedNames(sortMode, fieldsByName) {
   const entries = Object.entries(fieldsByName);

@@ -1,15 +1,15 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { formatIsoDate } from '@/lib/days';
 
-import { flushTasks, startStore } from '../../../test/support/start-store';
+import { enterForeground, flushTasks, startStore } from '../../../test/support/start-store';
 import { parseTime, setTimeZone } from '../../../test/support/time';
-
-const HOUR_MS = 3_600_000;
 
 test('today advances at the midnight that ends a 23-hour day', async () => {
   setTimeZone('America/New_York');
   const { getState } = await startStore({ now: '2026-03-07T23:00' });
 
-  await flushTasks(24 * HOUR_MS);
+  await flushTasks(24 * millisecondsInHour);
 
   expect(formatIsoDate(getState().today)).toBe('2026-03-09');
 });
@@ -30,8 +30,7 @@ test('a time zone change reloads the app after pending writes', async () => {
   setTimeZone('America/New_York');
 
   void actions.updateSettings({ appearance: 'dark' });
-  services.lifecycle.enterForeground();
-  await flushTasks();
+  await enterForeground(services);
 
   await expect(services.lifecycle.reloadApp.mock.results[0].value).resolves.toBe('dark');
 });
@@ -39,8 +38,7 @@ test('a time zone change reloads the app after pending writes', async () => {
 test('a return in the same time zone does not reload the app', async () => {
   const { services } = await startStore();
 
-  services.lifecycle.enterForeground();
-  await flushTasks();
+  await enterForeground(services);
 
   expect(services.lifecycle.reloadApp).not.toHaveBeenCalled();
 });

@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { SMALL_WIDGET, startAndroidWidgetHost } from '../../../test/support/android-widget-host';
 import { advanceTime, pressButton, selectOption } from '../../../test/support/launch-app';
+import { getOption } from '../../../test/support/queries';
 import { buildWidgetTracker } from '../../../test/support/widget-data';
 import { writeChosenTrackerId } from '../android/storage';
 
@@ -34,7 +35,7 @@ test('the current choice is selected', async () => {
 
   await openScreen();
 
-  expect(screen.getByRole('radio', { name: /^Change sheets/ })).toBeChecked();
+  expect(getOption(/^Change sheets/)).toBeChecked();
 });
 
 test('Automatic returns the widget to the first slot', async () => {

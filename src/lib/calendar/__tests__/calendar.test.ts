@@ -1,14 +1,13 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import * as fc from 'fast-check';
 
 import { buildHistories, countEntryReads } from '../../../../test/support/build-histories';
-import { getTimeDaysAgo, NOW, parseTime, setTimeZone } from '../../../../test/support/time';
+import { getTimeDaysAgo, NOW, parseTime, setTimeZone, TODAY } from '../../../../test/support/time';
 import { getDayNumber, parseIsoDate } from '../../days';
 import { getAgendaRows } from '../agenda';
 import { createCalendarData } from '../calendar-data';
 import { getDayDots, getDaySummaries } from '../day-summaries';
 import { getMonthNumber, getMonthStartDay } from '../periods';
-
-const TODAY = parseIsoDate(NOW.slice(0, 10));
 
 function buildData(definitions) {
   const { trackers, histories } = buildHistories(definitions);
@@ -156,7 +155,7 @@ describe('agenda', () => {
 test('a month and a day of a 50,000-entry history read fewer than 500 entries', () => {
   const timestamps = Array.from(
     { length: 50_000 },
-    (_, index) => parseTime(NOW) - index * 8 * 3_600_000,
+    (_, index) => parseTime(NOW) - index * 8 * millisecondsInHour,
   );
   const data = buildData({ ferns: { timestamps } });
   const getReadCount = countEntryReads(data.histories);

@@ -1,6 +1,6 @@
 import { buildHistory } from '../../../../test/support/builders';
+import { TODAY } from '../../../../test/support/time';
 import { createDateFormats } from '../../date-formats';
-import { parseIsoDate } from '../../days';
 import { getProgress } from '../progress';
 import { getTrackerStatus } from '../status';
 
@@ -12,7 +12,7 @@ const FORMATS = createDateFormats({
 
 function getStatus(daysAgo, fields) {
   const tracker = { reminderMode: 'off', reminderDays: null, snoozedUntil: null, ...fields };
-  return getTrackerStatus(tracker, buildHistory(daysAgo), parseIsoDate('2027-01-11'), FORMATS);
+  return getTrackerStatus(tracker, buildHistory(daysAgo), TODAY, FORMATS);
 }
 
 const repeatEntries = (intervalDays, daysSince) =>

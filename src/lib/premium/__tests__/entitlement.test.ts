@@ -1,15 +1,16 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { applyStoreResponse, FREE_ENTITLEMENT, hasPremium } from '../entitlement';
 
-const SEVEN_DAYS_MS = 7 * 24 * 3_600_000;
 const YEARLY = { isPremium: true, source: 'yearly', expiresAt: 500, checkedAt: 1000 };
 
 describe('hasPremium', () => {
   test('is true exactly 7 days after checkedAt, also past expiresAt', () => {
-    expect(hasPremium(YEARLY, 1000 + SEVEN_DAYS_MS)).toBe(true);
+    expect(hasPremium(YEARLY, 1000 + 7 * millisecondsInDay)).toBe(true);
   });
 
   test('is false 1 ms later', () => {
-    expect(hasPremium(YEARLY, 1001 + SEVEN_DAYS_MS)).toBe(false);
+    expect(hasPremium(YEARLY, 1001 + 7 * millisecondsInDay)).toBe(false);
   });
 
   test.each([null, { ...FREE_ENTITLEMENT, checkedAt: 1000 }])('is false for %j', (cached) => {

@@ -1,7 +1,6 @@
-import { buildEntries } from '../../../../test/support/builders';
+import { buildHistory } from '../../../../test/support/builders';
 import { buildAfterDays, buildRepeat } from '../../../../test/support/reminders';
-import { getTimeDaysAgo, NOW, parseTime } from '../../../../test/support/time';
-import { createHistory } from '../../history/history';
+import { NOW, parseTime } from '../../../../test/support/time';
 import { buildTracker } from '../../model';
 import { diffRequests } from '../changes';
 import { getExpectedRequests } from '../requests';
@@ -11,7 +10,7 @@ function getRequests(trackerFields) {
   const histories = new Map();
   for (const { id, daysAgo = [0], ...fields } of trackerFields) {
     trackers.set(id, buildTracker({ id, name: id, createdAt: parseTime(NOW), ...fields }));
-    histories.set(id, createHistory(buildEntries(daysAgo.map((count) => getTimeDaysAgo(count)))));
+    histories.set(id, buildHistory(daysAgo));
   }
   return getExpectedRequests({ trackers, histories }, parseTime(NOW));
 }

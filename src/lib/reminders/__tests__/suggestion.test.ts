@@ -1,6 +1,4 @@
-import { buildEntries } from '../../../../test/support/builders';
-import { getTimeDaysAgo } from '../../../../test/support/time';
-import { createHistory } from '../../history/history';
+import { buildHistory } from '../../../../test/support/builders';
 import { getReminderSuggestion } from '../suggestion';
 
 test.each([
@@ -10,6 +8,6 @@ test.each([
   [[8000, 4000, 0], null, null],
   [[], null, null],
 ])('entries %j days ago and template %s suggest %j', (daysAgo, templateId, expected) => {
-  const history = createHistory(buildEntries(daysAgo.map((count) => getTimeDaysAgo(count))));
+  const history = buildHistory(daysAgo);
   expect(getReminderSuggestion(history, templateId)).toEqual(expected);
 });

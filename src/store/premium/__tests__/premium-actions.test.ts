@@ -1,5 +1,5 @@
 import { buildEntitlement } from '../../../../dev/FakeBilling';
-import { flushTasks, startStore } from '../../../../test/support/start-store';
+import { enterForeground, flushTasks, startStore } from '../../../../test/support/start-store';
 
 const REQUESTS = {
   purchase: (actions) => actions.purchase('yearly'),
@@ -92,8 +92,7 @@ test('a pending purchase unlocks Premium only once it is approved', async () => 
   services.billing.isApprovalRequired = true;
 
   expect(await actions.purchase('yearly')).toEqual({ ok: true, value: 'pending' });
-  services.lifecycle.enterForeground();
-  await flushTasks();
+  await enterForeground(services);
   expect(getState()).toMatchObject({ isPremium: false, isPurchasePending: true });
 
   services.billing.approvePendingPurchase();

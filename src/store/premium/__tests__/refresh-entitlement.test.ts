@@ -1,9 +1,10 @@
-import { grantPremium } from '../../../../test/support/premium';
-import { flushTasks, startStore } from '../../../../test/support/start-store';
-import { prepareServices } from '../../../../test/support/test-services';
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { FREE_ENTITLEMENT } from '@/lib/premium/entitlement';
 
-const DAY_MS = 24 * 3_600_000;
+import { grantPremium } from '../../../../test/support/premium';
+import { enterForeground, flushTasks, startStore } from '../../../../test/support/start-store';
+import { prepareServices } from '../../../../test/support/test-services';
 
 async function startOfflineSubscriber() {
   const services = await prepareServices();
@@ -13,15 +14,10 @@ async function startOfflineSubscriber() {
   return startStore({ services });
 }
 
-async function enterForeground(services) {
-  services.lifecycle.enterForeground();
-  await flushTasks();
-}
-
 describe('while offline', () => {
   test.each([
-    [7 * DAY_MS, true],
-    [7 * DAY_MS + 1, false],
+    [7 * millisecondsInDay, true],
+    [7 * millisecondsInDay + 1, false],
   ])('a launch %d ms after the last response has isPremium %s', async (elapsedMs, expected) => {
     const app = await startOfflineSubscriber();
     jest.setSystemTime(Date.now() + elapsedMs);
@@ -30,8 +26,8 @@ describe('while offline', () => {
   });
 
   test.each([
-    [7 * DAY_MS, true],
-    [7 * DAY_MS + 1, false],
+    [7 * millisecondsInDay, true],
+    [7 * millisecondsInDay + 1, false],
   ])('a foreground %d ms after the last response has isPremium %s', async (elapsedMs, expected) => {
     const { services, getState } = await startOfflineSubscriber();
     jest.setSystemTime(Date.now() + elapsedMs);
@@ -44,7 +40,7 @@ describe('while offline', () => {
   test('the cache expires at a day change in an app that stays open', async () => {
     const { getState } = await startOfflineSubscriber();
 
-    await flushTasks(8 * DAY_MS);
+    await flushTasks(8 * millisecondsInDay);
 
     expect(getState().isPremium).toBe(false);
   });
@@ -61,7 +57,7 @@ describe('while offline', () => {
 
   test('a reconnect restores Premium after the cache expired', async () => {
     const { services, getState } = await startOfflineSubscriber();
-    await flushTasks(8 * DAY_MS);
+    await flushTasks(8 * millisecondsInDay);
 
     services.billing.isOffline = false;
     services.connectivity.isOffline = false;

@@ -1,5 +1,5 @@
 import { buildDatasetTracker, buildTrackerDraft } from '../../../../test/support/builders';
-import { flushTasks, startStore } from '../../../../test/support/start-store';
+import { enterBackground, flushTasks, startStore } from '../../../../test/support/start-store';
 import { listTrackers } from '../../../../test/support/transfer';
 
 const TRACKERS = [
@@ -9,14 +9,9 @@ const TRACKERS = [
   buildDatasetTracker('Polish', { daysAgo: [1] }),
 ];
 
-async function enterBackground({ services }) {
-  services.lifecycle.enterBackground();
-  await flushTasks();
-}
-
 async function startWithCopy() {
   const app = await startStore({ trackers: TRACKERS });
-  await enterBackground(app);
+  await enterBackground(app.services);
   return app;
 }
 
@@ -41,7 +36,7 @@ describe('writing', () => {
     const app = await startWithCopy();
 
     await app.actions.deleteTracker('mop');
-    await enterBackground(app);
+    await enterBackground(app.services);
 
     expect(getCopies(app).map((copy) => JSON.parse(copy).trackers.length)).toEqual([3]);
   });
@@ -51,7 +46,7 @@ describe('writing', () => {
     await crashedApp.actions.deleteTracker('mop');
     const app = await crashedApp.restart();
 
-    await enterBackground(app);
+    await enterBackground(app.services);
 
     expect(getCopies(app).map((copy) => JSON.parse(copy).trackers.length)).toEqual([3]);
   });
@@ -60,7 +55,7 @@ describe('writing', () => {
     const app = await (await startWithCopy()).restart();
     const writeFile = jest.spyOn(app.services.files.recoveryDirectory, 'writeFile');
 
-    await enterBackground(app);
+    await enterBackground(app.services);
 
     expect(writeFile).not.toHaveBeenCalled();
   });
@@ -71,10 +66,10 @@ describe('writing', () => {
     await app.actions.deleteTracker('mop');
 
     app.services.files.isWriteFailing = true;
-    await enterBackground(app);
+    await enterBackground(app.services);
     expect(getCopies(app)).toEqual(earlierCopies);
     app.services.files.isWriteFailing = false;
-    await enterBackground(app);
+    await enterBackground(app.services);
 
     expect(JSON.parse(getCopies(app)[0]).trackers).toHaveLength(3);
   });
@@ -82,7 +77,7 @@ describe('writing', () => {
   test('nothing is written while the offer is open', async () => {
     const { app } = await startWithOffer();
 
-    await enterBackground(app);
+    await enterBackground(app.services);
 
     expect((await app.restart()).getState().restoreOffer).not.toBeNull();
   });
@@ -167,7 +162,7 @@ describe('restoring', () => {
     app.services.storage.failWriteAfter(2);
     await app.actions.restoreRecoveryCopy(copy);
     const restartedApp = await app.restart();
-    await enterBackground(restartedApp);
+    await enterBackground(restartedApp.services);
 
     await restartedApp.actions.restoreRecoveryCopy(restartedApp.getState().keptCopies[0]);
 
@@ -180,7 +175,7 @@ describe('declining', () => {
     const { app, copy } = await startWithOffer();
     await app.actions.keepRecoveryCopy(copy);
     await app.actions.createTracker(buildTrackerDraft(), null);
-    await enterBackground(app);
+    await enterBackground(app.services);
     const restartedApp = await app.restart();
 
     await restartedApp.actions.restoreRecoveryCopy(restartedApp.getState().keptCopies[0]);

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import {
   buildAfterDays,
-  buildFerns,
+  buildFernsWithReminder,
   buildFernsRequest,
   buildRepeat,
 } from '../../../../test/support/reminders';
@@ -10,7 +10,7 @@ import { flushTasks, startStore } from '../../../../test/support/start-store';
 import { parseTime, setTimeZone } from '../../../../test/support/time';
 
 function startWithFerns(now, fields) {
-  const tracker = buildFerns({ createdAt: '2026-01-01T12:00', daysAgo: [], ...fields });
+  const tracker = buildFernsWithReminder({ createdAt: '2026-01-01T12:00', daysAgo: [], ...fields });
   return startStore({ now, trackers: [tracker] });
 }
 

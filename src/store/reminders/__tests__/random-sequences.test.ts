@@ -1,15 +1,12 @@
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInHour } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import * as fc from 'fast-check';
 
-import { getTrackerDraft } from '@/lib/drafts';
-
 import { buildDatasetTracker } from '../../../../test/support/builders';
 import { buildAfterDays, buildRepeat } from '../../../../test/support/reminders';
-import { flushTasks, startStore } from '../../../../test/support/start-store';
+import { editTracker, flushTasks, startStore } from '../../../../test/support/start-store';
 import { setTimeZone } from '../../../../test/support/time';
-
-const HOUR_MS = 3_600_000;
 
 /** An independent model of the rules, which visits each day in turn. */
 function listModelRequests(tracker, entries) {
@@ -62,31 +59,27 @@ function getModelPending({ trackers, histories }) {
   return sortRequests([...nextRequests, ...laterRequests].slice(0, 60));
 }
 
-function editTracker({ actions }, tracker, changes) {
-  return actions.updateTracker(tracker.id, { ...getTrackerDraft(tracker), ...changes });
-}
-
 /** Each command takes the store, a tracker, its latest entry and an amount from 1 to 12. */
 const COMMANDS = {
   log: ({ actions }, { id }) => actions.logEntry(id, { allowRepeat: true }),
   undo: ({ actions }, { id }, entry) => actions.deleteEntry(id, entry?.id),
   moveEntry: ({ actions }, { id }, entry, amount) =>
     actions.updateEntry(id, entry?.id, {
-      occurredAt: Date.now() - amount * 13 * HOUR_MS,
+      occurredAt: Date.now() - amount * 13 * millisecondsInHour,
       note: '',
     }),
-  rename: (app, tracker, _, amount) => editTracker(app, tracker, { name: `Name ${amount}` }),
-  setAfterDays: (app, tracker, _, amount) => editTracker(app, tracker, buildAfterDays(amount)),
+  rename: (app, tracker, _, amount) => editTracker(app, tracker.id, { name: `Name ${amount}` }),
+  setAfterDays: (app, tracker, _, amount) => editTracker(app, tracker.id, buildAfterDays(amount)),
   setRepeat: (app, tracker, _, amount) =>
-    editTracker(app, tracker, buildRepeat(amount, `2027-03-${10 + amount}`, '02:30')),
-  turnOff: (app, tracker) => editTracker(app, tracker, { reminderMode: 'off' }),
+    editTracker(app, tracker.id, buildRepeat(amount, `2027-03-${10 + amount}`, '02:30')),
+  turnOff: (app, tracker) => editTracker(app, tracker.id, { reminderMode: 'off' }),
   toggleArchived: ({ actions }, { id, archived }) => actions.setArchived(id, !archived),
   snooze: ({ actions, getState }, { id }, _, amount) =>
     actions.snoozeTrackers([id], getState().today + amount),
   endSnooze: ({ actions }, { id }) => actions.snoozeTrackers([id], null),
   deleteTracker: ({ actions }, { id }) => actions.deleteTracker(id),
   advanceClock: ({ services }, _tracker, _entry, amount) => {
-    jest.setSystemTime(Date.now() + amount * 7 * HOUR_MS);
+    jest.setSystemTime(Date.now() + amount * 7 * millisecondsInHour);
     services.lifecycle.enterForeground();
   },
 };

@@ -1,21 +1,25 @@
-import { getTrackerDraft } from '@/lib/drafts';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import { buildDatasetTracker } from '../../../../test/support/builders';
 import {
   buildAfterDays,
-  buildFerns,
   buildFernsRequest,
+  buildFernsWithReminder,
   buildRepeat,
 } from '../../../../test/support/reminders';
-import { flushTasks, startStore } from '../../../../test/support/start-store';
-import { parseTime } from '../../../../test/support/time';
+import {
+  editTracker,
+  enterForeground,
+  flushTasks,
+  startStore,
+} from '../../../../test/support/start-store';
 
 const ID = 'water-ferns';
 const INITIAL_REQUEST = buildFernsRequest('2027-01-13T09:00', 7);
 const REQUEST_AFTER_LOG = buildFernsRequest('2027-01-18T09:00', 7);
 
 async function startWithFerns(fields) {
-  const app = await startStore({ trackers: [buildFerns(fields)] });
+  const app = await startStore({ trackers: [buildFernsWithReminder(fields)] });
   return { ...app, reminders: app.services.reminders };
 }
 
@@ -25,21 +29,10 @@ async function settleAction(action) {
   return result;
 }
 
-async function enterForeground({ services }, time) {
-  if (time) jest.setSystemTime(parseTime(time));
-  services.lifecycle.enterForeground();
-  await flushTasks();
-}
-
-function editFerns({ actions, getState }, changes) {
-  const draft = getTrackerDraft(getState().trackers.get(ID));
-  return actions.updateTracker(ID, { ...draft, ...changes });
-}
-
 const CLEARING_ACTIONS = [
   ['archiving', ({ actions }) => actions.setArchived(ID, true)],
   ['deleting', ({ actions }) => actions.deleteTracker(ID)],
-  ['turning the reminder off', (app) => editFerns(app, { reminderMode: 'off' })],
+  ['turning the reminder off', (app) => editTracker(app, ID, { reminderMode: 'off' })],
 ];
 
 describe('pending requests', () => {
@@ -58,7 +51,7 @@ describe('pending requests', () => {
 
   test('renaming replaces the text', async () => {
     const app = await startWithFerns();
-    await settleAction(editFerns(app, { name: 'Ferns' }));
+    await settleAction(editTracker(app, ID, { name: 'Ferns' }));
     expect(app.reminders.pending.map(({ text }) => text)).toEqual(["It's been 7 days since Ferns"]);
   });
 
@@ -71,14 +64,15 @@ describe('pending requests', () => {
 
   test('a return to the foreground refills the repeats', async () => {
     const app = await startWithFerns(buildRepeat(1, '2027-01-11', '12:00'));
-    await enterForeground(app, '2027-01-11T13:00');
+    await enterForeground(app.services, '2027-01-11T13:00');
     expect(app.reminders.pending).toHaveLength(60);
   });
 
   test('unreadable data leaves the requests unchanged', async () => {
     const { services, reminders, restart } = await startWithFerns();
     services.storage.unreadableKeys = new Set(services.storage.values.keys());
-    await enterForeground(await restart());
+    await restart();
+    await enterForeground(services);
     expect(reminders.pending).toEqual([INITIAL_REQUEST]);
   });
 });
@@ -91,7 +85,7 @@ describe('failures', () => {
     expect(app.getState().trackers.get(ID).notificationId).toBeNull();
 
     app.reminders.isScheduleFailing = false;
-    await settleAction(editFerns(app, { category: 'home' }));
+    await settleAction(editTracker(app, ID, { category: 'home' }));
     expect(app.reminders.pending).toEqual([REQUEST_AFTER_LOG]);
   });
 
@@ -101,7 +95,7 @@ describe('failures', () => {
       const app = await startWithFerns();
       jest.spyOn(app.reminders, methodName).mockRejectedValueOnce(new Error('Native failure'));
       await settleAction(app.actions.logEntry(ID));
-      await enterForeground(app);
+      await enterForeground(app.services);
       expect(app.reminders.pending).toEqual([REQUEST_AFTER_LOG]);
     },
   );
@@ -140,7 +134,7 @@ describe('a reminder that has fallen due', () => {
     ['snoozing', ({ actions }) => actions.snoozeUntilTomorrow(ID)],
   ])('is dismissed by %s', async (_, runAction) => {
     const app = await startWithFerns();
-    await enterForeground(app, '2027-01-13T10:00');
+    await enterForeground(app.services, '2027-01-13T10:00');
     expect(app.reminders.delivered).toEqual([INITIAL_REQUEST]);
 
     await settleAction(runAction(app));
@@ -149,15 +143,15 @@ describe('a reminder that has fallen due', () => {
 
   test('stays pending while its delivery is late', async () => {
     const app = await startWithFerns();
-    app.reminders.deliveryDelayMs = 3_600_000;
-    await enterForeground(app, '2027-01-13T09:10');
+    app.reminders.deliveryDelayMs = millisecondsInHour;
+    await enterForeground(app.services, '2027-01-13T09:10');
     expect(app.reminders.pending).toEqual([INITIAL_REQUEST]);
   });
 
   test('is cancelled by a log while its delivery is late', async () => {
     const app = await startWithFerns();
-    app.reminders.deliveryDelayMs = 3_600_000;
-    await enterForeground(app, '2027-01-13T09:10');
+    app.reminders.deliveryDelayMs = millisecondsInHour;
+    await enterForeground(app.services, '2027-01-13T09:10');
     await settleAction(app.actions.logEntry(ID));
     expect(app.reminders.pending).toEqual([buildFernsRequest('2027-01-20T09:00', 7)]);
   });
@@ -165,7 +159,7 @@ describe('a reminder that has fallen due', () => {
   test('is cancelled if it is still pending on a later day', async () => {
     const app = await startWithFerns();
     app.reminders.deliveryDelayMs = Infinity;
-    await enterForeground(app, '2027-01-14T08:00');
+    await enterForeground(app.services, '2027-01-14T08:00');
     expect(app.reminders.pending).toEqual([]);
   });
 });

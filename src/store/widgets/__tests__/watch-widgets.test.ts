@@ -1,5 +1,7 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { buildDatasetTracker } from '../../../../test/support/builders';
-import { flushTasks, startStore } from '../../../../test/support/start-store';
+import { enterBackground, flushTasks, startStore } from '../../../../test/support/start-store';
 import { prepareServices } from '../../../../test/support/test-services';
 import { getTimeDaysAgo } from '../../../../test/support/time';
 
@@ -86,7 +88,7 @@ test('a change of theme reaches the widgets', async () => {
 test('midnight updates the counts', async () => {
   const { widgets } = await startSyncedStore({ trackers: [FERNS] });
 
-  await flushTasks(15 * 3_600_000);
+  await flushTasks(15 * millisecondsInHour);
 
   expect(getSummary(widgets)).toEqual([['Water ferns', 6]]);
 });
@@ -115,8 +117,7 @@ test('leaving the app writes a pending change without a timer', async () => {
   const { actions, services, widgets } = await startSyncedStore({ trackers: [FERNS] });
 
   await actions.logEntry('water-ferns');
-  services.lifecycle.enterBackground();
-  await flushTasks();
+  await enterBackground(services);
 
   expect(getSummary(widgets)).toEqual([['Water ferns', 0]]);
 });

@@ -11,3 +11,24 @@ export function getRowLabels(testId) {
     .sort((a, b) => getListIndex(a) - getListIndex(b))
     .map((row) => (row.props['aria-label'] ?? row.props.accessibilityLabel).replace(/\s/g, ' '));
 }
+
+export function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
+export function getHeading(name) {
+  return screen.getByRole('heading', { name });
+}
+
+export function getOption(name) {
+  return screen.getByRole('radio', { name });
+}
+
+export function getCard(name) {
+  return getButton(new RegExp(`^${name},`));
+}
+
+/** Returns the names on Home's cards, from top to bottom. */
+export function getCardNames() {
+  return getRowLabels('tracker-card').map((label) => label.split(',')[0]);
+}
