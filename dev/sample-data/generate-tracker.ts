@@ -6,7 +6,7 @@ import type { DatasetEntry, DatasetTracker } from './load-dataset';
 
 const NOTE_PROBABILITY = 0.12;
 
-export interface TrackerPlan {
+interface TrackerPlan {
   id: string;
   template: Template;
   intervalDays: number;

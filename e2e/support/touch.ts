@@ -25,11 +25,14 @@ export async function startTouch(locator) {
   };
 }
 
-export async function holdElement(locator, durationMs = HOLD_DURATION_MS) {
+export async function holdElement(locator) {
   const touch = await startTouch(locator);
   await locator
     .page()
-    .evaluate((delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)), durationMs);
+    .evaluate(
+      (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+      HOLD_DURATION_MS,
+    );
   await touch.release();
 }
 

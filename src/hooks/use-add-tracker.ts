@@ -4,7 +4,7 @@ import { useAppNavigation } from './use-app-navigation';
 import { usePremiumGate } from './use-premium-gate';
 
 /** At the free limit, each function opens the Paywall first. */
-export interface AddTrackerHandlers {
+interface AddTrackerHandlers {
   openTemplates(): Promise<void>;
   openNewTrackerForm(params?: Omit<StackParams['EditTracker'], 'trackerId'>): Promise<void>;
 }

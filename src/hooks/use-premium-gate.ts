@@ -5,7 +5,7 @@ import { useAppStore } from './use-app';
 import { useAppNavigation } from './use-app-navigation';
 
 /** Each check opens the Paywall if needed, and resolves when the user is back on this screen. */
-export interface PremiumGate {
+interface PremiumGate {
   /** Resolves to whether the user has Premium. */
   requirePremium(reason: PaywallReason): Promise<boolean>;
   /** Resolves to whether another tracker can be active. */

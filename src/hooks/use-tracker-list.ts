@@ -12,7 +12,7 @@ import { useStableOrder } from './use-stable-order';
 
 const NO_HISTORIES: ReadonlyMap<string, History> = new Map();
 
-export interface TrackerList {
+interface TrackerList {
   matches: TrackerMatch[];
   filter: TrackerFilter;
   /** The categories in use among the active trackers, or among the archived ones in the archive. */

@@ -6,7 +6,7 @@ import { getDayNumber } from './days';
 import { trackerSchema, type Timestamp, type Tracker } from './model';
 
 /** Returns the user-facing reason why `occurredAt` is not a valid entry time, or `null`. */
-export function getEntryTimeError(occurredAt: Timestamp, now: Timestamp): string | null {
+function getEntryTimeError(occurredAt: Timestamp, now: Timestamp): string | null {
   if (occurredAt > now) return "Choose a time that isn't in the future";
   if (getDayNumber(occurredAt) < 0) return 'Choose a date in 1970 or later';
   return null;

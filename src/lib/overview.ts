@@ -20,7 +20,7 @@ export interface MonthTotal {
   entryCount: number;
 }
 
-export interface Totals {
+interface Totals {
   last30DaysEntryCount: number;
   last12MonthsEntryCount: number;
   /** Oldest first; the last is the current month. */

@@ -6,7 +6,7 @@ import { createTextMatcher } from './text';
 
 const SUGGESTED_PREMIUM_ICON_COUNT = 2;
 
-export interface IconSection {
+interface IconSection {
   category: Category;
   icons: IconDefinition[];
 }

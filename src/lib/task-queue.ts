@@ -1,4 +1,4 @@
-export type EnqueueTask = <Value>(task: () => Promise<Value>) => Promise<Value>;
+type EnqueueTask = <Value>(task: () => Promise<Value>) => Promise<Value>;
 
 /** Returns a function that runs tasks one at a time, in call order. */
 export function createTaskQueue(): EnqueueTask {

@@ -3,7 +3,7 @@ import { CATEGORIES, CATEGORY_LABELS, type Category } from '@/constants/categori
 import { TEMPLATES, type Template } from './templates';
 import { createTextMatcher } from './text';
 
-export interface TemplateSection {
+interface TemplateSection {
   category: Category;
   templates: Template[];
 }

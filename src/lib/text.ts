@@ -27,7 +27,7 @@ export function formatEntryCount(count: number): string {
 }
 
 /** Lowercases `text`, strips its accents and straightens its apostrophes, for search. */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/use-theme';
 import { FieldError } from './field-error';
 import { getFieldColors, getInputProps } from './field-props';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   /** The accessibility label. A `SectionLabel` shows the visible one. */
   label: string;
   error?: string;

@@ -8,7 +8,7 @@ import type { TrackerMatch } from '@/lib/tracker-search';
 import { SEARCH_LIST_PROPS } from '../layout/list-props';
 import { FLOATING_BUTTON_INSET } from './floating-add-button';
 
-export interface CardListProps {
+interface CardListProps {
   matches: readonly TrackerMatch[];
   renderCard(match: TrackerMatch): ReactElement;
   header: ReactElement;

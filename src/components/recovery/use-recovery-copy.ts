@@ -15,7 +15,7 @@ const RECOVERY_ERROR_MESSAGES = {
 
 type Operation = 'restore' | 'keep' | 'discard';
 
-export interface RecoveryCopyControls {
+interface RecoveryCopyControls {
   /** `Jan 6 at 8:10 AM` */
   savedAtText: string;
   /** Disable the controls while this is set. */

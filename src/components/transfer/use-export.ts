@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useActions } from '@/hooks/use-app';
 import type { ExportFormat } from '@/lib/export-file';
 
-export interface ExportControls {
+interface ExportControls {
   /** The format being exported. Disable the controls meanwhile: Android rejects a second share. */
   activeFormat: ExportFormat | null;
   errorMessage: string | undefined;

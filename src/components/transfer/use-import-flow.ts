@@ -14,12 +14,12 @@ import type { ImportPreview } from '@/store/transfer/transfer-actions';
 const PARSE_PROGRESS_FRACTION = 0.4;
 
 /** The picked file and the answers given for it. */
-export interface ImportSession {
+interface ImportSession {
   source: ImportSource;
   choices: TableChoices;
 }
 
-export type ImportStep =
+type ImportStep =
   | { kind: 'start' }
   | { kind: 'reading' | 'saving'; progress: number }
   | { kind: 'refused'; refusal: Refusal }

@@ -12,7 +12,7 @@ export interface DaySummary {
   estimatedTrackers: Tracker[];
 }
 
-export interface DayDots {
+interface DayDots {
   dots: { tracker: Tracker; isEstimated: boolean }[];
   overflowCount: number;
 }

@@ -15,7 +15,7 @@ export interface EntryRow {
   isLastInGroup: boolean;
 }
 
-export interface YearRow {
+interface YearRow {
   kind: 'year';
   year: number;
   entryCount: number;

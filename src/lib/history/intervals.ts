@@ -6,7 +6,7 @@ export interface IntervalRange {
   maxDays: number;
 }
 
-export interface IntervalStatistics {
+interface IntervalStatistics {
   average: number;
   median: number;
   shortest: number;

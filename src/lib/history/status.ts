@@ -11,7 +11,7 @@ import { getDaysSinceLastEntry, type History } from './history';
 import { getProgress, type Progress } from './progress';
 
 /** What a tracker's card and ring show today. */
-export interface TrackerStatus {
+interface TrackerStatus {
   /** `null` if the tracker has no entry. */
   daysSince: number | null;
   isLastDayImplausible: boolean;

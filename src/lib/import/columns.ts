@@ -30,7 +30,7 @@ const FORMATS_BY_NAME_HEADER = new Map<string, ImportFormat>([
   ['featurename', 'trackAndGraph'],
 ]);
 
-export type ColumnRole = keyof typeof HEADERS;
+type ColumnRole = keyof typeof HEADERS;
 /** The column index per role, or `null` if the table has no such column or more than one. */
 export type Columns = Record<ColumnRole, number | null>;
 

@@ -7,7 +7,7 @@ export interface AmbiguousDate extends Record<DateOrder, DayNumber> {
   text: string;
 }
 
-export interface DateOrderDetection {
+interface DateOrderDetection {
   /** The only order in which some dates are valid, or `null` if none or both have such dates. */
   detectedOrder: DateOrder | null;
   /** The first date that is valid in both orders, or `null` if the order changes no date. */

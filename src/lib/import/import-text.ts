@@ -25,7 +25,7 @@ const SAMPLE_ROW_COUNT = 50;
 const MAX_DESCRIBED_COLUMN_COUNT = 50;
 const MAX_TITLE_LENGTH = 40;
 
-export interface ColumnDescription {
+interface ColumnDescription {
   index: number;
   title: string;
   /** The column's first value, in quotation marks. */

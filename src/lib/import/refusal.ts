@@ -3,7 +3,7 @@ import { formatNumber } from '../text';
 const MAX_FILE_MEGABYTES = 50;
 export const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_ROW_COUNT = 250_000;
-export const MAX_TRACKER_COUNT = 5000;
+const MAX_TRACKER_COUNT = 5000;
 
 const NOT_IMPORTABLE = 'Awhile imports CSV tables and its own JSON exports.';
 

@@ -3,7 +3,7 @@ import { MAX_REMINDER_DAYS } from '@/constants/limits';
 import type { History } from '../history/history';
 import { findTemplate } from '../templates';
 
-export interface ReminderSuggestion {
+interface ReminderSuggestion {
   dayCount: number;
   source: 'history' | 'template';
 }

@@ -16,7 +16,7 @@ interface Shard {
 }
 
 /** Stores each tracker's entries in shards of bounded size, in the order they were added. */
-export interface EntryTable {
+interface EntryTable {
   getTrackerIds(): string[];
   getEntries(trackerId: string): Entry[];
   getUnreadableKeys(trackerId: string): string[];

@@ -7,7 +7,7 @@ export interface StoredValue extends StorageKey {
   json: unknown;
 }
 
-export interface StoredValues {
+interface StoredValues {
   /** Sorted by `index`. */
   values: StoredValue[];
   /** Keys in the app's namespace that this format version does not define. */

@@ -6,7 +6,7 @@ import { formatKey, type StorageKey } from './keys';
 import type { StoredValue } from './read-values';
 
 /** Stores one kind of record, each as one JSON value. */
-export interface RecordTable<Value> {
+interface RecordTable<Value> {
   /** The readable records at load time, by id. */
   records: ReadonlyMap<string, Value>;
   /** The key of each record that was unreadable at load time, by id. */

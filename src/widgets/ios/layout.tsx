@@ -31,7 +31,7 @@ import type { JSX } from 'react';
 import type { TimelineContent, TimelineProps, TimelineSlot } from './timeline';
 
 /** `slot` is `slot1` to `slot4`. The medium widget has no configuration. */
-export type SlotConfiguration = { slot: string } | undefined;
+type SlotConfiguration = { slot: string } | undefined;
 
 /**
  * The layout of every iOS widget family. The `'widget'` directive turns this function into a
