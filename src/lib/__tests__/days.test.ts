@@ -1,5 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseTime, setTimeZone } from '../../../test/support/time';
 import {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildDatasetTracker, buildTrackerDraft } from '../../../test/support/builders';
 import { startStore } from '../../../test/support/start-store';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildEntries, buildHistory } from '../../../../test/support/builders';
 import { formatIsoDate } from '../../days';

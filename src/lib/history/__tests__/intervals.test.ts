@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildHistory } from '../../../../test/support/builders';
 import { getIntervalRange, getIntervals, getIntervalStatistics, getMedian } from '../intervals';
