@@ -6,7 +6,7 @@ import type { DatasetEntry, DatasetTracker } from './load-dataset';
 
 const NOTE_PROBABILITY = 0.12;
 
-export interface TrackerPlan {
+interface TrackerPlan {
   id: string;
   template: Template;
   intervalDays: number;
@@ -17,7 +17,7 @@ export interface TrackerPlan {
 }
 
 /** Returns a deterministic generator of numbers from 0 up to 1 (Park-Miller). */
-export function createRandom(seed: number): () => number {
+export function createRandomGenerator(seed: number): () => number {
   let state = seed;
   return () => {
     state = (state * 48_271) % 2_147_483_647;

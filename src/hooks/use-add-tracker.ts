@@ -3,8 +3,8 @@ import type { StackParams } from '@/constants/routes';
 import { useAppNavigation } from './use-app-navigation';
 import { usePremiumGate } from './use-premium-gate';
 
-/** Each function goes by way of the Paywall at the free limit. */
-export interface AddTrackerHandlers {
+/** At the free limit, each function opens the Paywall first. */
+interface AddTrackerHandlers {
   openTemplates(): Promise<void>;
   openNewTrackerForm(params?: Omit<StackParams['EditTracker'], 'trackerId'>): Promise<void>;
 }

@@ -6,14 +6,14 @@ import { useAppNavigation } from './use-app-navigation';
 import { useConfirm } from './use-confirm';
 
 /**
- * Asks before the screen closes while `hasChanges` is true. Returns a function that lifts the
- * guard, to call before navigating away after a save or a deletion.
+ * Requests confirmation to close while `hasChanges` is true. Returns a function that disables
+ * the guard, to call before navigating away after a save or a deletion.
  */
 export function useDiscardGuard(hasChanges: boolean): () => void {
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirm();
   const store = useAppStore();
-  const isLifted = useRef(false);
+  const isDisabled = useRef(false);
 
   useEffect(() => {
     if (!hasChanges) return;
@@ -23,7 +23,7 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
 
   usePreventRemove(hasChanges, async ({ data }) => {
     const shouldClose =
-      isLifted.current ||
+      isDisabled.current ||
       (await requestConfirmation({
         title: 'Discard changes?',
         message: "What you changed here hasn't been saved.",
@@ -35,6 +35,6 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
   });
 
   return () => {
-    isLifted.current = true;
+    isDisabled.current = true;
   };
 }

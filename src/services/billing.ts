@@ -26,18 +26,11 @@ export interface Billing {
   purchase(productId: ProductId): Promise<Entitlement | 'pending'>;
   /** Can ask the user to sign in to the store. */
   restore(): Promise<Entitlement>;
-  /** The store can answer from its own cache while offline. */
+  /** The store can respond from its own cache while offline. */
   getEntitlement(): Promise<Entitlement>;
   manageSubscription(): Promise<void>;
-  /** Calls `listener` when `getEntitlement` may have a new answer. */
+  /** Calls `listener` when `getEntitlement` may have a new result. */
   onEntitlementChange(listener: () => void): Unsubscribe;
-}
-
-export interface Connectivity {
-  /** Resolves to true only if the phone is known to have no connection. */
-  checkIsOffline(): Promise<boolean>;
-  /** Calls `listener` with the current state, then on each change. It can repeat a state. */
-  onChange(listener: (isOffline: boolean) => void): Unsubscribe;
 }
 
 /** Settles as `request` does, or rejects with `unavailable` after `STORE_TIMEOUT_MS`. */

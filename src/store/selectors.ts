@@ -1,12 +1,13 @@
-import { EMPTY_HISTORY, type History } from '@/lib/history/history';
+import { FREE_TRACKER_LIMIT } from '@/constants/limits';
+import type { History } from '@/lib/history/history';
 import type { Tracker } from '@/lib/model';
-import { canActivateTracker } from '@/lib/premium/gates';
+import { getHistory } from '@/lib/tracker-data';
 import { sortTrackers } from '@/lib/tracker-order';
 
 import type { AppState } from './state';
 
 export function selectHistory(state: AppState, trackerId: string): History {
-  return state.histories.get(trackerId) ?? EMPTY_HISTORY;
+  return getHistory(state.histories, trackerId);
 }
 
 export function selectActiveTrackers(state: Pick<AppState, 'trackers'>): Tracker[] {
@@ -23,11 +24,19 @@ export function selectSortedTrackers(state: AppState): Tracker[] {
   );
 }
 
-export function selectCanActivateTracker(state: AppState): boolean {
-  return canActivateTracker(selectActiveTrackers(state).length, state.isPremium);
+/** Returns how many more trackers can be active. */
+export function selectActiveSlotCount(state: AppState): number {
+  if (state.isPremium) return Infinity;
+  return Math.max(0, FREE_TRACKER_LIMIT - selectActiveTrackers(state).length);
 }
 
-/** False while the state may be incomplete, so reminders, widgets and the recovery copy stay. */
+export function selectCanActivateTracker(state: AppState): boolean {
+  return selectActiveSlotCount(state) > 0;
+}
+
+/** False while the state may be incomplete. Reminders, widgets and recovery writes then pause. */
 export function selectCanSync(state: AppState): boolean {
-  return state.status === 'ready' && state.unreadableKeys.length === 0 && !state.isRestoreOfferOpen;
+  return (
+    state.status === 'ready' && state.unreadableKeys.length === 0 && state.restoreOffer === null
+  );
 }

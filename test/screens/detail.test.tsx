@@ -11,6 +11,7 @@ import {
   pressElement,
   selectOption,
 } from '../support/launch-app';
+import { getButton } from '../support/queries';
 
 async function openFerns(daysAgo) {
   const services = await launchApp({ trackers: [buildDatasetTracker('Ferns', { daysAgo })] });
@@ -133,14 +134,14 @@ describe('the entry form', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/isn't in the future/);
   });
 
-  test('"Today" pulls a later time of day back to now', async () => {
+  test('"Today" clamps a later time of day to now', async () => {
     await openNewEntry();
     await pressButton(/^Time,/);
     await pickDateTime('time', '2027-01-10T18:00');
 
     await selectOption('Today');
 
-    expect(screen.getByRole('button', { name: /^Time,/ })).toHaveTextContent(/9:41/);
+    expect(getButton(/^Time,/)).toHaveTextContent(/9:41/);
   });
 
   test('counts the characters of the note', async () => {

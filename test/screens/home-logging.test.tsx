@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import { COMPLETION_DURATION_MS } from '@/constants/animations';
 
@@ -8,13 +9,12 @@ import {
   advanceTime,
   fireAccessibilityAction,
   fireGesture,
-  getCard,
-  getCardNames,
   holdToLog,
   launchApp,
   pressButton,
   restartApp,
 } from '../support/launch-app';
+import { getCard, getCardNames } from '../support/queries';
 import { NOW, parseTime, setTimeZone } from '../support/time';
 
 const launchWithFerns = (options) =>
@@ -31,7 +31,7 @@ test('an evening log shows its local date', async () => {
   await launchApp({ now: '2026-06-09T18:00', trackers: [buildDatasetTracker('Ferns')] });
 
   await holdToLog('ferns');
-  await advanceTime(5 * 3_600_000);
+  await advanceTime(5 * millisecondsInHour);
 
   expect(getCard('Ferns')).toHaveAccessibleName(/^Ferns, Today, Tue, Jun 9/);
 });
@@ -87,7 +87,7 @@ test('Undo restores the count', async () => {
 test.each([
   ['Cancel', /Log once more/],
   ['Log again', /Usually every day/],
-])('"%s" answers the repeat question', async (answer, expectedCaption) => {
+])('"%s" resolves the repeat confirmation', async (answer, expectedCaption) => {
   await launchWithFerns();
   await holdToLog('ferns');
   await advanceTime(59_000);
@@ -127,7 +127,7 @@ test('the logged card moves only after its animation', async () => {
   ]);
 });
 
-test('the hold hint goes for good after the first log', async () => {
+test('the hold hint is permanently dismissed after the first log', async () => {
   const services = await launchWithFerns({ settings: { isHoldHintDismissed: false } });
   expect(screen.getByText('Hold a card to log it')).toBeOnTheScreen();
 

@@ -2,19 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { StatusBar } from 'expo-status-bar';
 
 import { buildDatasetTracker } from '../support/builders';
-import {
-  getCardNames,
-  launchApp,
-  pressButton,
-  restartApp,
-  selectOption,
-} from '../support/launch-app';
+import { launchApp, pressButton, restartApp, selectOption } from '../support/launch-app';
+import { getCardNames } from '../support/queries';
 import { prepareServices } from '../support/test-services';
 
 const prepareFerns = () =>
   prepareServices({ trackers: [buildDatasetTracker('Ferns', { daysAgo: [3] })] });
 
-test('the splash stays, with nothing under it, until the data has loaded', async () => {
+test('the splash stays visible, and nothing renders, until the data has loaded', async () => {
   const services = await prepareFerns();
   services.storage.getAllKeys = () => new Promise(() => undefined);
 
@@ -24,7 +19,7 @@ test('the splash stays, with nothing under it, until the data has loaded', async
   expect(screen.queryByText(/./)).toBeNull();
 });
 
-test('the splash goes once the data has loaded', async () => {
+test('the splash is hidden once the data has loaded', async () => {
   const { lifecycle } = await launchApp();
 
   expect(lifecycle.hideSplash).toHaveBeenCalledTimes(1);

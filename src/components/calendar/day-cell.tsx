@@ -6,14 +6,14 @@ import { useDateFormats } from '@/hooks/use-date-formats';
 import { useTheme } from '@/hooks/use-theme';
 import { getDayDots, type DaySummary } from '@/lib/calendar/day-summaries';
 import { getUtcDate, type DayNumber } from '@/lib/days';
-import { formatEntryCount, formatNumber } from '@/lib/text';
+import { formatEntryCount, formatNumber, joinLabelParts } from '@/lib/text';
 import { getTrackerPalette } from '@/lib/tracker-palette';
 
 import { AppText } from '../base/app-text';
 import { Touchable } from '../base/touchable';
 import { DayDot } from './day-dot';
 
-/** Seven columns leave room for no more. The list below the month scales in full. */
+/** The largest font scale that fits seven columns. The list below has no such limit. */
 export const MAX_GRID_FONT_SCALE = 1.4;
 
 interface DayCellProps {
@@ -30,14 +30,12 @@ export function DayCell({ day, today, summary, isSelected, onSelect }: DayCellPr
   const { dots, overflowCount } = getDayDots(summary);
   const estimateCount = summary.estimatedTrackers.length;
   const isToday = day === today;
-  const label = [
+  const label = joinLabelParts([
     isToday && 'Today',
     formats.formatLongDate(day, today),
     summary.entryCount > 0 && formatEntryCount(summary.entryCount),
     estimateCount > 0 && `${formatNumber(estimateCount)} estimated`,
-  ]
-    .filter(Boolean)
-    .join(', ');
+  ]);
 
   return (
     <Touchable

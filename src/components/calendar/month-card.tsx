@@ -28,8 +28,6 @@ const MAX_CARD_PADDING = 8;
 
 interface MonthCardProps {
   data: CalendarData;
-  /** The month of `selectedDay`. */
-  month: MonthNumber;
   selectedDay: DayNumber;
   onDayPress(day: DayNumber): void;
   /** `initialDay` is today in the current month, and the first day of any other. */
@@ -49,7 +47,6 @@ function LegendItem({ label, isEstimated }: { label: string; isEstimated: boolea
 
 export function MonthCard({
   data,
-  month,
   selectedDay,
   onDayPress,
   onMonthChange,
@@ -57,10 +54,11 @@ export function MonthCard({
   const formats = useDateFormats();
   const { width } = useWindowDimensions();
   const { today } = data;
+  const month = getMonthNumber(selectedDay);
   // No entry can be dated before 1970.
   const canShowPrevious = month > 0;
   // Negative on a narrow phone, where the card extends into the screen margin.
-  const spareWidthPerSide = (width - MIN_CARD_WIDTH) / 2 - LAYOUT.screenMargin;
+  const extraWidthPerSide = (width - MIN_CARD_WIDTH) / 2 - LAYOUT.screenMargin;
 
   function showMonth(nextMonth: MonthNumber): void {
     const startDay = getMonthStartDay(nextMonth);
@@ -73,8 +71,8 @@ export function MonthCard({
       style={[
         styles.card,
         {
-          marginHorizontal: Math.min(spareWidthPerSide, 0),
-          paddingHorizontal: Math.min(Math.max(spareWidthPerSide, 0), MAX_CARD_PADDING),
+          marginHorizontal: Math.min(extraWidthPerSide, 0),
+          paddingHorizontal: Math.min(Math.max(extraWidthPerSide, 0), MAX_CARD_PADDING),
         },
       ]}
     >

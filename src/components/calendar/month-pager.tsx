@@ -14,12 +14,12 @@ import type { MonthNumber } from '@/lib/calendar/periods';
 /** Movement along one axis that decides between the swipe and the list's scrolling. */
 const ACTIVATION_DISTANCE = 12;
 const MIN_SWIPE_DISTANCE = 56;
-/** A flick counts as the distance that it would travel in this time. */
+/** The release velocity adds the distance that it would cover in this duration. */
 const VELOCITY_PROJECTION_SECONDS = 0.1;
 const ENTER_DISTANCE = 120;
 /** The offset at which the month is fully transparent. */
 const FADE_DISTANCE = 260;
-const SETTLE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
+const RESET_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 
 interface MonthPagerProps {
   month: MonthNumber;
@@ -40,7 +40,7 @@ export function MonthPager({
 
   useLayoutEffect(() => {
     offset.set(Math.sign(month - previousMonthRef.current) * ENTER_DISTANCE);
-    offset.set(withTiming(0, SETTLE_TIMING));
+    offset.set(withTiming(0, RESET_TIMING));
     previousMonthRef.current = month;
   }, [month, offset]);
 
@@ -60,7 +60,7 @@ export function MonthPager({
       if (isSwipe && isSameDirection && (distance < 0 || canShowPrevious)) {
         scheduleOnRN(onChange, month - Math.sign(distance));
       } else {
-        offset.set(withTiming(0, SETTLE_TIMING));
+        offset.set(withTiming(0, RESET_TIMING));
       }
     });
 

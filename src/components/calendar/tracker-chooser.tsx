@@ -3,19 +3,20 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LAYOUT } from '@/constants/layout';
+import { MIN_SEARCHABLE_TRACKER_COUNT } from '@/constants/limits';
 import { useAppState, useToday } from '@/hooks/use-app';
 import { useSortedTrackers } from '@/hooks/use-sorted-trackers';
-import { getDaysSince } from '@/lib/days';
 import { formatDaysSince } from '@/lib/history/captions';
+import { getDaysSinceLastEntry } from '@/lib/history/history';
 import type { Tracker } from '@/lib/model';
 import { createTextMatcher } from '@/lib/text';
+import { getHistory } from '@/lib/tracker-data';
 
 import { EmptyState } from '../base/empty-state';
 import { SearchField } from '../base/search-field';
+import { SEARCH_LIST_PROPS } from '../layout/list-props';
 import { useContentPadding } from '../layout/screen';
 import { TrackerRow } from './tracker-row';
-
-const MIN_SEARCH_TRACKER_COUNT = 9;
 
 /** The active trackers by name, with a search field when they are many. */
 export function TrackerChooser({ onChoose }: { onChoose(trackerId: string): void }): ReactNode {
@@ -30,18 +31,18 @@ export function TrackerChooser({ onChoose }: { onChoose(trackerId: string): void
   useEffect(() => listRef.current?.scrollToTop(), [query]);
 
   function formatCaption(trackerId: string): string {
-    const lastDay = histories.get(trackerId)?.lastDay ?? null;
-    return formatDaysSince(lastDay === null ? null : getDaysSince(lastDay, today));
+    return formatDaysSince(getDaysSinceLastEntry(getHistory(histories, trackerId), today));
   }
 
   return (
     <>
-      {trackers.length >= MIN_SEARCH_TRACKER_COUNT && (
+      {trackers.length >= MIN_SEARCHABLE_TRACKER_COUNT && (
         <View style={styles.search}>
           <SearchField label="Search trackers" value={query} onChangeText={setQuery} />
         </View>
       )}
       <FlashList
+        {...SEARCH_LIST_PROPS}
         ref={listRef}
         data={matches}
         keyExtractor={(tracker) => tracker.id}
@@ -63,10 +64,7 @@ export function TrackerChooser({ onChoose }: { onChoose(trackerId: string): void
             message={`No active tracker matches “${query.trim()}”.`}
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={contentPadding}
       />
     </>

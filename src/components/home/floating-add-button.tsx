@@ -9,8 +9,8 @@ import { setAlpha } from '@/lib/color';
 import { Icon } from '../base/icon';
 import { Touchable } from '../base/touchable';
 
-/** Bottom padding that lets the last row of a list scroll clear of the button. */
-export const FLOATING_BUTTON_CLEARANCE = LAYOUT.floatingButtonSize + 2 * LAYOUT.screenMargin;
+/** Bottom padding that lets the last row of a list scroll above the button. */
+export const FLOATING_BUTTON_INSET = LAYOUT.floatingButtonSize + 2 * LAYOUT.screenMargin;
 
 export function FloatingAddButton(): ReactNode {
   const { buttonFill } = useTheme();

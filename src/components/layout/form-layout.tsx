@@ -6,7 +6,7 @@ import { LAYOUT } from '@/constants/layout';
 
 import { ScreenFooter } from './screen';
 
-const FIELD_CLEARANCE = 36;
+const FIELD_BOTTOM_MARGIN = 36;
 
 /** Scrolling fields above a footer. The focused field and the footer stay above the keyboard. */
 export function FormLayout({
@@ -18,12 +18,12 @@ export function FormLayout({
 }): ReactNode {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  // The keyboard covers the home indicator, so the footer's padding for it can go under too.
+  // The keyboard covers the home indicator, so it can cover the footer's bottom inset too.
   const coveredPadding = Math.max(0, insets.bottom - 12);
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight - coveredPadding + FIELD_CLEARANCE}
+        bottomOffset={footerHeight - coveredPadding + FIELD_BOTTOM_MARGIN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: LAYOUT.screenMargin, paddingBottom: 24 }}
       >

@@ -12,16 +12,11 @@ import { useTrackerPalette } from '@/hooks/use-theme';
 import type { Tracker } from '@/lib/model';
 
 import { CompletionAnimation } from '../completion/completion-animation';
-import { ACTIVATE_ACTIONS, LOG_ACTION } from '../logging/accessibility-actions';
+import { ACTIVATE_ACTIONS, LOG_ACTION, MOVE_ACTIONS } from '../logging/accessibility-actions';
 import { HoldFill } from '../logging/hold-fill';
-import { TrackerCardFace } from './tracker-card-face';
+import { TrackerCardView } from './tracker-card-view';
 
 const INNER_RADIUS = LAYOUT.cardRadius - 1;
-
-export const MOVE_ACTIONS = [
-  { name: 'moveUp', label: 'Move up' },
-  { name: 'moveDown', label: 'Move down' },
-];
 
 export interface TrackerCardProps {
   tracker: Tracker;
@@ -68,7 +63,7 @@ export const TrackerCard = memo(function TrackerCard({
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false}>
-        <TrackerCardFace
+        <TrackerCardView
           testID="tracker-card"
           role="button"
           tracker={tracker}
@@ -87,7 +82,7 @@ export const TrackerCard = memo(function TrackerCard({
               borderRadius={INNER_RADIUS}
             />
           )}
-        </TrackerCardFace>
+        </TrackerCardView>
       </View>
     </GestureDetector>
   );

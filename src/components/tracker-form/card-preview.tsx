@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import type { TrackerDraft } from '@/lib/drafts';
-import { trackerSchema, type Tracker } from '@/lib/model';
+import { getValidReminderDays, type TrackerDraft } from '@/lib/drafts';
+import type { Tracker } from '@/lib/model';
 
-import { TrackerCardFace } from '../tracker-card/tracker-card-face';
+import { TrackerCardView } from '../tracker-card/tracker-card-view';
 import { useDraftHistory } from './use-draft-history';
 
 export function CardPreview({ tracker }: { tracker: Tracker | undefined }): ReactNode {
@@ -20,9 +20,9 @@ export function CardPreview({ tracker }: { tracker: Tracker | undefined }): Reac
     icon,
     color,
     reminderMode,
-    reminderDays: trackerSchema.shape.reminderDays.catch(null).parse(reminderDays),
+    reminderDays: getValidReminderDays(reminderDays),
     archived: tracker?.archived ?? false,
     snoozedUntil: tracker?.snoozedUntil ?? null,
   };
-  return <TrackerCardFace testID="card-preview" tracker={previewTracker} history={history} />;
+  return <TrackerCardView testID="card-preview" tracker={previewTracker} history={history} />;
 }

@@ -1,6 +1,7 @@
 import { getTimestamp } from '../days';
 import { findEntryIndex } from '../history/history';
 import type { Tracker } from '../model';
+import { getHistory } from '../tracker-data';
 import type { CalendarData } from './calendar-data';
 import { getMonthStartDay, type MonthNumber } from './periods';
 
@@ -11,7 +12,7 @@ export interface DaySummary {
   estimatedTrackers: Tracker[];
 }
 
-export interface DayDots {
+interface DayDots {
   dots: { tracker: Tracker; isEstimated: boolean }[];
   overflowCount: number;
 }
@@ -32,7 +33,7 @@ export function getDaySummaries(
   const dayEndTimes = summaries.map((_, dayIndex) => getTimestamp(startDay + dayIndex + 1));
 
   for (const tracker of trackers) {
-    const entries = histories.get(tracker.id)?.entries ?? [];
+    const { entries } = getHistory(histories, tracker.id);
     const endIndex = findEntryIndex(entries, dayEndTimes.at(-1)!);
     let dayIndex = 0;
     for (let index = findEntryIndex(entries, startTime); index < endIndex; index += 1) {
@@ -54,7 +55,7 @@ function getDotCount(trackerCount: number): number {
   return trackerCount - 2 < 10 ? 2 : 1;
 }
 
-/** One dot per tracker, logged ones first. On a crowded day a count replaces the last dots. */
+/** One dot per tracker, logged ones first. Above three trackers, a count replaces some. */
 export function getDayDots({ loggedTrackers, estimatedTrackers }: DaySummary): DayDots {
   const trackers = [...loggedTrackers, ...estimatedTrackers];
   const dotCount = getDotCount(trackers.length);

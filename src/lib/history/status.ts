@@ -1,5 +1,5 @@
 import type { DateFormats } from '../date-formats';
-import { getDaysSince, isImplausibleDay, type DayNumber } from '../days';
+import { isImplausibleDay, type DayNumber } from '../days';
 import {
   formatDueInterval,
   formatDueStatus,
@@ -7,11 +7,11 @@ import {
   formatSnoozeEnd,
 } from './captions';
 import { getDue, getSnoozeEndDay, type DueFields } from './due';
-import type { History } from './history';
+import { getDaysSinceLastEntry, type History } from './history';
 import { getProgress, type Progress } from './progress';
 
 /** What a tracker's card and ring show today. */
-export interface TrackerStatus {
+interface TrackerStatus {
   /** `null` if the tracker has no entry. */
   daysSince: number | null;
   isLastDayImplausible: boolean;
@@ -30,15 +30,15 @@ export function getTrackerStatus(
   const { lastDay, entries } = history;
   const due = getDue(tracker, history, today);
   const snoozeEndDay = getSnoozeEndDay(tracker, today);
-  const daysSince = lastDay === null ? null : getDaysSince(lastDay, today);
-  const common = {
+  const daysSince = getDaysSinceLastEntry(history, today);
+  const commonFields = {
     daysSince,
     isLastDayImplausible: lastDay !== null && isImplausibleDay(lastDay, today),
   };
 
   if (due === null || daysSince === null) {
     return {
-      ...common,
+      ...commonFields,
       progress: null,
       intervalCaption:
         daysSince === null ? null : `${formatRemainingLogs(entries.length)} for an estimate`,
@@ -49,7 +49,7 @@ export function getTrackerStatus(
 
   const hasInterval = due.intervalDays > 0;
   return {
-    ...common,
+    ...commonFields,
     progress: hasInterval ? getProgress(daysSince, due.intervalDays) : null,
     intervalCaption: formatDueInterval(due),
     dueCaption: hasInterval || due.isSnoozed ? formatDueStatus(due, today, formats) : null,

@@ -1,7 +1,8 @@
 import { getDayNumber, getDaysSince } from '../days';
-import { EMPTY_HISTORY, type History } from '../history/history';
+import type { History } from '../history/history';
 import type { Timestamp, Tracker } from '../model';
 import { formatDayCount } from '../text';
+import { getHistory, type TrackerData } from '../tracker-data';
 import { getReminderTimes, hasActiveReminder } from './schedule';
 
 /** iOS keeps 64 pending requests and drops the rest. */
@@ -16,11 +17,6 @@ export interface ReminderRequest {
 /** A request that the operating system holds, pending or delivered. */
 export interface ScheduledReminder extends ReminderRequest {
   id: string;
-}
-
-export interface TrackerData {
-  trackers: ReadonlyMap<string, Tracker>;
-  histories: ReadonlyMap<string, History>;
 }
 
 interface Occurrence {
@@ -39,7 +35,7 @@ export function buildRequest({ tracker, history, fireAt }: Occurrence): Reminder
 }
 
 /** The id breaks ties, so that the selection does not depend on the order of the stored keys. */
-function selectSoonest(occurrences: Occurrence[], maxCount: number): Occurrence[] {
+function selectEarliestOccurrences(occurrences: Occurrence[], maxCount: number): Occurrence[] {
   return occurrences
     .sort((a, b) => a.fireAt - b.fireAt || (a.tracker.id < b.tracker.id ? -1 : 1))
     .slice(0, maxCount);
@@ -51,19 +47,19 @@ export function getExpectedRequests(
   now: Timestamp,
 ): ReminderRequest[] {
   function getOccurrences(tracker: Tracker, maxCount: number): Occurrence[] {
-    const history = histories.get(tracker.id) ?? EMPTY_HISTORY;
+    const history = getHistory(histories, tracker.id);
     const fireTimes = getReminderTimes(tracker, history, now, maxCount);
     return fireTimes.map((fireAt) => ({ tracker, history, fireAt }));
   }
 
-  const nextOccurrences = selectSoonest(
+  const nextOccurrences = selectEarliestOccurrences(
     [...trackers.values()]
       .filter(hasActiveReminder)
       .flatMap((tracker) => getOccurrences(tracker, 1)),
     MAX_PENDING_COUNT,
   );
   const remainingCount = MAX_PENDING_COUNT - nextOccurrences.length;
-  const laterOccurrences = selectSoonest(
+  const laterOccurrences = selectEarliestOccurrences(
     nextOccurrences.flatMap(({ tracker }) => getOccurrences(tracker, 1 + remainingCount).slice(1)),
     remainingCount,
   );

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '@/services/subscription';
+import { combineSubscriptions, type Unsubscribe } from '@/services/subscription';
 
 import type { StoreContext } from '../context';
 import type { AppState } from '../state';
@@ -6,7 +6,7 @@ import { refreshEntitlement } from './refresh-entitlement';
 
 function needsRefresh(state: AppState, previous: AppState): boolean {
   if (state.status !== 'ready') return false;
-  // A read of storage brings back an older answer if the last one could not be written.
+  // A read of storage restores an older response if the last one could not be written.
   const isCacheReverted =
     (state.entitlement?.checkedAt ?? 0) < (previous.entitlement?.checkedAt ?? 0);
   return previous.status !== 'ready' || state.today !== previous.today || isCacheReverted;
@@ -18,7 +18,7 @@ export function watchEntitlement(context: StoreContext): Unsubscribe {
   const requestRefresh = (): void => void refreshEntitlement(context);
   let wasOffline = false;
 
-  const stopFunctions = [
+  return combineSubscriptions([
     store.subscribe((state, previous) => {
       if (needsRefresh(state, previous)) requestRefresh();
     }),
@@ -28,6 +28,5 @@ export function watchEntitlement(context: StoreContext): Unsubscribe {
       if (wasOffline && !isOffline) requestRefresh();
       wasOffline = isOffline;
     }),
-  ];
-  return () => stopFunctions.forEach((stop) => stop());
+  ]);
 }

@@ -1,4 +1,4 @@
-import { planImport } from '@/lib/import/plan-import';
+import { hasTrackerChanges, planImport } from '@/lib/import/plan-import';
 import { runJob } from '@/lib/job';
 import type { Services } from '@/services';
 
@@ -19,15 +19,12 @@ async function findMissingTrackers(
 ): Promise<RestoreOffer['trackers']> {
   const content = await files.recoveryDirectory.readFile(getCopyFileName(copy));
   const dataset = runJob(readCopyContent(content));
-  return runJob(planImport(dataset, state, clock.now(), generateId)).flatMap(
-    ({ tracker, isNew, isRepaired, entries }, index) =>
-      isNew || isRepaired || entries.length > 0
-        ? {
-            tracker: { ...tracker, ...dataset.trackers[index]!.fields },
-            entryCount: entries.length,
-          }
-        : [],
-  );
+  const plan = runJob(planImport(dataset, state, clock.now(), generateId));
+  return plan.flatMap((planned, index) => {
+    if (!hasTrackerChanges(planned)) return [];
+    const tracker = { ...planned.tracker, ...dataset.trackers[index]!.fields };
+    return { tracker, entryCount: planned.entries.length };
+  });
 }
 
 async function findRestoreOffer(
@@ -55,5 +52,5 @@ export async function findRecoveryState(
 ): Promise<RecoveryState> {
   const restoreOffer = await findRestoreOffer(services, state).catch(() => null);
   const keptCopies = await listCopies(services.files.recoveryDirectory, 'kept').catch(() => []);
-  return { isRestoreOfferOpen: restoreOffer !== null, restoreOffer, keptCopies };
+  return { restoreOffer, keptCopies };
 }

@@ -1,7 +1,9 @@
 import { createHistory } from '@/lib/history/history';
+import { getPastEntryCreatedAt } from '@/lib/history/repeat-guard';
 import { summarizePlan, type ImportPlan } from '@/lib/import/plan-import';
 import { BATCH_SIZE } from '@/lib/job';
 import type { Entry } from '@/lib/model';
+import { getHistory } from '@/lib/tracker-data';
 
 import type { StoreContext } from '../context';
 import type { Repository } from '../persistence/repository';
@@ -27,7 +29,7 @@ export async function commitPlan(
     }
     // Stored oldest first, entries need no sort at launch.
     const sortedEntries = [...entries].sort((a, b) => a.occurredAt - b.occurredAt);
-    const allEntries = [...(histories.get(tracker.id)?.entries ?? [])];
+    const allEntries = [...getHistory(histories, tracker.id).entries];
     for (let offset = 0; offset < sortedEntries.length; offset += BATCH_SIZE) {
       const batch = sortedEntries
         .slice(offset, offset + BATCH_SIZE)
@@ -36,8 +38,7 @@ export async function commitPlan(
           trackerId: tracker.id,
           occurredAt,
           note,
-          // `createdAt` stays after `occurredAt`, because equal values identify a log.
-          createdAt: createdAt ?? Math.max(now, occurredAt + 1),
+          createdAt: createdAt ?? getPastEntryCreatedAt(occurredAt, now),
         }));
       await repository.addEntries(tracker.id, batch);
       allEntries.push(...batch);

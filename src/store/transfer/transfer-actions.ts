@@ -1,4 +1,3 @@
-import { FREE_TRACKER_LIMIT } from '@/constants/limits';
 import { createExportFile, type ExportFormat } from '@/lib/export-file';
 import { archiveOtherTrackers, getActiveIndexes } from '@/lib/import/active-limit';
 import type { ImportDataset } from '@/lib/import/dataset';
@@ -9,21 +8,20 @@ import {
   type ImportSummary,
 } from '@/lib/import/plan-import';
 import { parseFile, readSource, type ImportSource } from '@/lib/import/read-file';
-import type { Question, Reading, TableChoices } from '@/lib/import/read-table';
+import type { Question, DatasetResult, TableChoices } from '@/lib/import/read-table';
 import { getRefusal, MAX_FILE_BYTE_COUNT, RefusalError, type Refusal } from '@/lib/import/refusal';
 import { scaleJob, type Job } from '@/lib/job';
 import type { PickedFile } from '@/services/files';
 
 import type { StoreContext } from '../context';
 import { refreshEntitlement } from '../premium/refresh-entitlement';
+import { selectActiveSlotCount } from '../selectors';
 import { createFailure, createSuccess, SUCCESS, type Result } from '../result';
-import { selectActiveTrackers } from '../selectors';
-import type { AppState } from '../state';
 import { commitPlan } from './commit-plan';
 import { repairPlaceholders } from './repair-placeholders';
 import { createCheckpoint, runJobInSlices, type ProgressOptions } from './time-slices';
 
-export interface ImportPreview extends Reading {
+export interface ImportPreview extends DatasetResult {
   plan: ImportPlan;
 }
 
@@ -52,12 +50,6 @@ export interface TransferActions {
   ): Promise<Result<ImportSummary, 'writeFailed'>>;
 }
 
-/** Returns how many more trackers can be active. */
-export function selectActiveSlotCount(state: AppState): number {
-  if (state.isPremium) return Infinity;
-  return Math.max(0, FREE_TRACKER_LIMIT - selectActiveTrackers(state).length);
-}
-
 export function createTransferActions(context: StoreContext): TransferActions {
   const { services, store, runAction, waitUntilIdle } = context;
   const { clock, files, generateId } = services;
@@ -66,10 +58,10 @@ export function createTransferActions(context: StoreContext): TransferActions {
     source: ImportSource,
     choices: TableChoices,
   ): Job<ImportPreview | Question> {
-    const reading = yield* scaleJob(readSource(source, choices, clock.now()), 0, 0.7);
-    if (reading.kind !== 'dataset') return reading;
-    const planJob = planImport(reading.dataset, store.getState(), clock.now(), generateId);
-    return { ...reading, plan: yield* scaleJob(planJob, 0.7, 1) };
+    const result = yield* scaleJob(readSource(source, choices, clock.now()), 0, 0.7);
+    if (result.kind !== 'dataset') return result;
+    const planJob = planImport(result.dataset, store.getState(), clock.now(), generateId);
+    return { ...result, plan: yield* scaleJob(planJob, 0.7, 1) };
   }
 
   return {

@@ -1,14 +1,13 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import * as fc from 'fast-check';
 
 import { buildHistories, countEntryReads } from '../../../../test/support/build-histories';
-import { getTimeDaysAgo, NOW, parseTime, setTimeZone } from '../../../../test/support/time';
+import { getTimeDaysAgo, NOW, parseTime, setTimeZone, TODAY } from '../../../../test/support/time';
 import { getDayNumber, parseIsoDate } from '../../days';
 import { getAgendaRows } from '../agenda';
 import { createCalendarData } from '../calendar-data';
 import { getDayDots, getDaySummaries } from '../day-summaries';
 import { getMonthNumber, getMonthStartDay } from '../periods';
-
-const TODAY = parseIsoDate(NOW.slice(0, 10));
 
 function buildData(definitions) {
   const { trackers, histories } = buildHistories(definitions);
@@ -24,7 +23,7 @@ function getSummary(day, data) {
   return getDaySummaries(month, data)[day - getMonthStartDay(month)];
 }
 
-function describeRows(day, data) {
+function formatAgendaRows(day, data) {
   return getAgendaRows(day, data).map(({ kind, tracker }) => `${kind} ${tracker?.id ?? ''}`.trim());
 }
 
@@ -135,7 +134,7 @@ describe('agenda', () => {
       early: { timestamps: [getTimeDaysAgo(0, '06:00')] },
     });
 
-    expect(describeRows(TODAY, data)).toEqual([
+    expect(formatAgendaRows(TODAY, data)).toEqual([
       'entry early',
       'entry late',
       'estimate due',
@@ -145,7 +144,7 @@ describe('agenda', () => {
   });
 
   test('does not list a past due date on its day', () => {
-    expect(describeRows(TODAY - 3, buildData({ past: defineTracker([18, 13, 8]) }))).toEqual([
+    expect(formatAgendaRows(TODAY - 3, buildData({ past: defineTracker([18, 13, 8]) }))).toEqual([
       'emptyDay',
       'upcomingHeading',
       'upcoming past',
@@ -156,7 +155,7 @@ describe('agenda', () => {
 test('a month and a day of a 50,000-entry history read fewer than 500 entries', () => {
   const timestamps = Array.from(
     { length: 50_000 },
-    (_, index) => parseTime(NOW) - index * 8 * 3_600_000,
+    (_, index) => parseTime(NOW) - index * 8 * millisecondsInHour,
   );
   const data = buildData({ ferns: { timestamps } });
   const getReadCount = countEntryReads(data.histories);

@@ -1,9 +1,10 @@
-import { grantPremium } from '../../../../test/support/premium';
-import { flushTasks, startStore } from '../../../../test/support/start-store';
-import { prepareServices } from '../../../../test/support/test-services';
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { FREE_ENTITLEMENT } from '@/lib/premium/entitlement';
 
-const DAY_MS = 24 * 3_600_000;
+import { grantPremium } from '../../../../test/support/premium';
+import { enterForeground, flushTasks, startStore } from '../../../../test/support/start-store';
+import { prepareServices } from '../../../../test/support/test-services';
 
 async function startOfflineSubscriber() {
   const services = await prepareServices();
@@ -13,16 +14,11 @@ async function startOfflineSubscriber() {
   return startStore({ services });
 }
 
-async function enterForeground(services) {
-  services.lifecycle.enterForeground();
-  await flushTasks();
-}
-
 describe('while offline', () => {
   test.each([
-    [7 * DAY_MS, true],
-    [7 * DAY_MS + 1, false],
-  ])('a launch %d ms after the last answer has isPremium %s', async (elapsedMs, expected) => {
+    [7 * millisecondsInDay, true],
+    [7 * millisecondsInDay + 1, false],
+  ])('a launch %d ms after the last response has isPremium %s', async (elapsedMs, expected) => {
     const app = await startOfflineSubscriber();
     jest.setSystemTime(Date.now() + elapsedMs);
 
@@ -30,9 +26,9 @@ describe('while offline', () => {
   });
 
   test.each([
-    [7 * DAY_MS, true],
-    [7 * DAY_MS + 1, false],
-  ])('a foreground %d ms after the last answer has isPremium %s', async (elapsedMs, expected) => {
+    [7 * millisecondsInDay, true],
+    [7 * millisecondsInDay + 1, false],
+  ])('a foreground %d ms after the last response has isPremium %s', async (elapsedMs, expected) => {
     const { services, getState } = await startOfflineSubscriber();
     jest.setSystemTime(Date.now() + elapsedMs);
 
@@ -44,12 +40,12 @@ describe('while offline', () => {
   test('the cache expires at a day change in an app that stays open', async () => {
     const { getState } = await startOfflineSubscriber();
 
-    await flushTasks(8 * DAY_MS);
+    await flushTasks(8 * millisecondsInDay);
 
     expect(getState().isPremium).toBe(false);
   });
 
-  test('an empty answer leaves the cache unchanged', async () => {
+  test('an empty response leaves the cache unchanged', async () => {
     const { services, getState } = await startOfflineSubscriber();
     const { entitlement } = getState();
     Object.assign(services.billing, { isOffline: false, entitlement: FREE_ENTITLEMENT });
@@ -59,9 +55,9 @@ describe('while offline', () => {
     expect(getState()).toMatchObject({ isPremium: true, entitlement });
   });
 
-  test('a reconnect brings back Premium after the cache expired', async () => {
+  test('a reconnect restores Premium after the cache expired', async () => {
     const { services, getState } = await startOfflineSubscriber();
-    await flushTasks(8 * DAY_MS);
+    await flushTasks(8 * millisecondsInDay);
 
     services.billing.isOffline = false;
     services.connectivity.isOffline = false;
@@ -116,7 +112,7 @@ test('a slow store delays neither the launch nor an action', async () => {
   expect(getState()).toMatchObject({ isPremium: true, settings: { appearance: 'dark' } });
 });
 
-test('a slow answer from before a purchase does not undo it', async () => {
+test('a slow response from before a purchase does not undo it', async () => {
   const { services, actions, getState } = await startStore();
   services.billing.latencyMs = 5000;
   await enterForeground(services);

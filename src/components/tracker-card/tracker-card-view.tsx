@@ -10,6 +10,7 @@ import type { DueFields } from '@/lib/history/due';
 import type { History } from '@/lib/history/history';
 import { getTrackerStatus } from '@/lib/history/status';
 import type { Tracker } from '@/lib/model';
+import { joinLabelParts } from '@/lib/text';
 
 import { AppText } from '../base/app-text';
 import { Card } from '../base/card';
@@ -18,7 +19,7 @@ import { IconTile } from '../base/tracker-icon';
 import { CardCount } from './card-count';
 import { ProgressBar } from './progress-bar';
 
-interface TrackerCardFaceProps extends ViewProps {
+interface TrackerCardViewProps extends ViewProps {
   tracker: Pick<Tracker, 'name' | 'icon' | 'color' | 'archived'> & DueFields;
   history: History;
   /** A note that matches the current search. */
@@ -26,14 +27,14 @@ interface TrackerCardFaceProps extends ViewProps {
 }
 
 /** A tracker's card as one accessibility element, without gestures. `children` are overlays. */
-export function TrackerCardFace({
+export function TrackerCardView({
   tracker,
   history,
   matchingNote,
   style,
   children,
   ...props
-}: TrackerCardFaceProps): ReactNode {
+}: TrackerCardViewProps): ReactNode {
   const today = useToday();
   const formats = useDateFormats();
   const isLargeText = useIsLargeText();
@@ -49,7 +50,7 @@ export function TrackerCardFace({
     history.lastDay === null ? null : formats.formatShortDate(history.lastDay, today);
   const dateCaption = isLastDayImplausible ? 'Check this date' : lastDate;
   const count = daysSince !== null && <CardCount daysSince={daysSince} isInline={isLargeText} />;
-  const label = [
+  const label = joinLabelParts([
     tracker.name,
     formatDaysSince(daysSince),
     dateCaption,
@@ -57,9 +58,7 @@ export function TrackerCardFace({
     intervalCaption,
     dueCaption,
     matchingNote,
-  ]
-    .filter(Boolean)
-    .join(', ');
+  ]);
 
   return (
     <Card

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LAYOUT } from '@/constants/layout';
+import { MIN_SEARCHABLE_TRACKER_COUNT } from '@/constants/limits';
 import type { DayNumber } from '@/lib/days';
 import { createTextMatcher, formatCount } from '@/lib/text';
 import { getWidgetCount } from '@/lib/widgets/count';
@@ -14,11 +15,10 @@ import { RadioRow } from '../base/radio-row';
 import { SearchField } from '../base/search-field';
 import { WidgetTile } from './widget-tile';
 
-const MIN_SEARCHABLE_COUNT = 9;
 /** The list is not virtualized, so a search finds the trackers past this count. */
 const MAX_ROW_COUNT = 40;
 
-interface TrackerChooserProps {
+interface WidgetTrackerChooserProps {
   snapshot: WidgetSnapshot;
   today: DayNumber;
   /** `null`, or an id that `snapshot` lacks, selects "Automatic". */
@@ -27,13 +27,13 @@ interface TrackerChooserProps {
   onSelect(trackerId: string | null): void;
 }
 
-export function TrackerChooser({
+export function WidgetTrackerChooser({
   snapshot,
   today,
   selectedId,
   automaticDescription,
   onSelect,
-}: TrackerChooserProps): ReactNode {
+}: WidgetTrackerChooserProps): ReactNode {
   const [query, setQuery] = useState('');
   const matchesQuery = createTextMatcher(query);
   const matches = snapshot.filter((tracker) => matchesQuery(tracker.name));
@@ -41,7 +41,7 @@ export function TrackerChooser({
 
   return (
     <View style={styles.container}>
-      {snapshot.length >= MIN_SEARCHABLE_COUNT && (
+      {snapshot.length >= MIN_SEARCHABLE_TRACKER_COUNT && (
         <SearchField label="Search trackers" value={query} onChangeText={setQuery} />
       )}
       <ListGroup>
