@@ -52,7 +52,6 @@ export async function loadDataset(storage: KeyValueStorage, dataset: Dataset): P
   await repository.saveTrackers(trackers);
   for (const { id: trackerId, entries } of dataset.trackers) {
     await repository.addEntries(
-      trackerId,
       entries.map((entry, index): Entry => ({
         id: entry.id ?? `${trackerId}-entry-${index}`,
         trackerId,

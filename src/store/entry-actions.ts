@@ -35,7 +35,7 @@ export function createEntryActions({ services, store, runAction }: StoreContext)
     const state = store.getState();
     if (!state.trackers.has(fields.trackerId)) return createFailure('notFound');
     const entry = { id: generateId(), ...fields };
-    await repository.addEntries(entry.trackerId, [entry]);
+    await repository.addEntries([entry]);
     setHistory(entry.trackerId, insertEntry(selectHistory(state, entry.trackerId), entry));
     return createSuccess(entry);
   }

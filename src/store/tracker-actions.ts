@@ -1,6 +1,7 @@
 import { formatIsoDate, getDayNumber, type DayNumber } from '@/lib/days';
 import { createTrackerDraftSchema, type TrackerDraft } from '@/lib/drafts';
 import { createHistory } from '@/lib/history/history';
+import { getPastEntryCreatedAt } from '@/lib/history/repeat-guard';
 import { buildTracker, type Entry, type Tracker } from '@/lib/model';
 import { addsPremiumStyle } from '@/lib/premium/gates';
 import { getNextSortIndex, reorderTrackers, sortTrackers } from '@/lib/tracker-order';
@@ -53,11 +54,12 @@ export function createTrackerActions(context: StoreContext): TrackerActions {
                   trackerId: tracker.id,
                   occurredAt: lastDoneAt,
                   note: null,
-                  createdAt,
+                  createdAt: getPastEntryCreatedAt(lastDoneAt, createdAt),
                 },
               ];
         try {
-          await repository.addTracker(tracker, entries);
+          await repository.addTrackers([tracker]);
+          await repository.addEntries(entries);
         } catch (error) {
           // Without the rollback, saving the form again would create a second tracker.
           await repository.removeTracker(tracker.id);

@@ -1,4 +1,5 @@
 import type { Entry } from '@/lib/model';
+import { groupEntriesByTracker } from '@/lib/tracker-data';
 import type { KeyValueStorage } from '@/services/storage';
 
 import { formatKey } from './keys';
@@ -20,7 +21,8 @@ interface EntryTable {
   getTrackerIds(): string[];
   getEntries(trackerId: string): Entry[];
   getUnreadableKeys(trackerId: string): string[];
-  append(trackerId: string, entries: readonly Entry[]): Promise<void>;
+  /** `entries` can belong to several trackers. */
+  append(entries: readonly Entry[]): Promise<void>;
   /** Replaces the entry that has `entryId`, or removes it if `replacement` is `null`. */
   replace(trackerId: string, entryId: string, replacement: Entry | null): Promise<void>;
   removeAll(trackerId: string): Promise<void>;
@@ -66,12 +68,17 @@ export function openEntryTable(
     shardsByTrackerId.set(trackerId, shards);
   }
 
-  async function writeShards(trackerId: string, shards: readonly Shard[]): Promise<void> {
-    if (shards.length === 0) return;
+  async function writeShards(
+    changes: readonly { trackerId: string; shard: Shard }[],
+  ): Promise<void> {
+    if (changes.length === 0) return;
     await storage.multiSet(
-      shards.map((shard) => [getKey(trackerId, shard), encodeShard(shard.entries ?? [])]),
+      changes.map(({ trackerId, shard }) => [
+        getKey(trackerId, shard),
+        encodeShard(shard.entries ?? []),
+      ]),
     );
-    shards.forEach((shard) => putShard(trackerId, shard));
+    changes.forEach(({ trackerId, shard }) => putShard(trackerId, shard));
   }
 
   for (const { kind, id, index, json } of storedValues) {
@@ -97,26 +104,25 @@ export function openEntryTable(
         .filter((shard) => shard.entries === null)
         .map((shard) => getKey(trackerId, shard)),
 
-    async append(trackerId, entries) {
-      if (entries.length > 0)
-        await writeShards(trackerId, fillShards(getShards(trackerId).at(-1), entries));
-    },
+    append: (entries) =>
+      writeShards(
+        [...groupEntriesByTracker(entries)].flatMap(([trackerId, trackerEntries]) =>
+          fillShards(getShards(trackerId).at(-1), trackerEntries).map((shard) => ({
+            trackerId,
+            shard,
+          })),
+        ),
+      ),
 
     replace: (trackerId, entryId, replacement) =>
       writeShards(
-        trackerId,
-        getShards(trackerId).flatMap(({ index, entries }) =>
-          entries?.some((entry) => entry.id === entryId)
-            ? [
-                {
-                  index,
-                  entries: entries.flatMap((entry) =>
-                    entry.id === entryId ? (replacement ?? []) : entry,
-                  ),
-                },
-              ]
-            : [],
-        ),
+        getShards(trackerId).flatMap(({ index, entries }) => {
+          if (!entries?.some((entry) => entry.id === entryId)) return [];
+          const changedEntries = entries.flatMap((entry) =>
+            entry.id === entryId ? (replacement ?? []) : entry,
+          );
+          return [{ trackerId, shard: { index, entries: changedEntries } }];
+        }),
       ),
 
     async removeAll(trackerId) {

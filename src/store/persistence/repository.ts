@@ -29,11 +29,11 @@ export interface StoredData {
 
 /** Every method rejects if the write fails. Calls must not overlap. */
 export interface Repository {
-  /** Writes a tracker before its entries, so an interruption leaves valid data. */
-  addTracker(tracker: Tracker, entries: readonly Entry[]): Promise<void>;
+  /** Call it before adding the trackers' entries, so that an interruption leaves valid data. */
+  addTrackers(trackers: readonly Tracker[]): Promise<void>;
   saveTrackers(trackers: readonly Tracker[]): Promise<void>;
   removeTracker(trackerId: string): Promise<void>;
-  addEntries(trackerId: string, entries: readonly Entry[]): Promise<void>;
+  addEntries(entries: readonly Entry[]): Promise<void>;
   saveEntry(entry: Entry): Promise<void>;
   removeEntry(entry: Entry): Promise<void>;
   saveSettings(settings: Settings): Promise<void>;
@@ -87,11 +87,10 @@ export async function openRepository(
   };
 
   const repository: Repository = {
-    async addTracker(tracker, entries) {
+    async addTrackers(trackers) {
       // An import can reuse the id of a deleted tracker whose shards are still stored.
-      await entryTable.removeAll(tracker.id);
-      await trackerTable.write([[tracker.id, tracker]]);
-      await entryTable.append(tracker.id, entries);
+      for (const { id } of trackers) await entryTable.removeAll(id);
+      await repository.saveTrackers(trackers);
     },
     async saveTrackers(trackers) {
       if (trackers.length > 0)

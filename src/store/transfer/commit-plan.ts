@@ -1,9 +1,9 @@
 import { createHistory } from '@/lib/history/history';
 import { getPastEntryCreatedAt } from '@/lib/history/repeat-guard';
-import { summarizePlan, type ImportPlan } from '@/lib/import/plan-import';
+import type { ImportPlan } from '@/lib/import/plan-import';
 import { BATCH_SIZE } from '@/lib/job';
 import type { Entry } from '@/lib/model';
-import { getHistory } from '@/lib/tracker-data';
+import { getHistory, groupEntriesByTracker } from '@/lib/tracker-data';
 
 import type { StoreContext } from '../context';
 import type { Repository } from '../persistence/repository';
@@ -17,37 +17,42 @@ export async function commitPlan(
   checkpoint: Checkpoint,
 ): Promise<void> {
   const now = services.clock.now();
+  const newTrackers = plan.filter(({ isNew }) => isNew).map(({ tracker }) => tracker);
+  await repository.addTrackers(newTrackers);
+
+  // Stored oldest first, entries need no sort at launch.
+  const plannedEntries = plan.flatMap(({ tracker, entries }) =>
+    [...entries]
+      .sort((a, b) => a.occurredAt - b.occurredAt)
+      .map((entry) => ({ trackerId: tracker.id, entry })),
+  );
+  const addedEntries: Entry[] = [];
+  for (let offset = 0; offset < plannedEntries.length; offset += BATCH_SIZE) {
+    const batch = plannedEntries
+      .slice(offset, offset + BATCH_SIZE)
+      .map(({ trackerId, entry: { id, occurredAt, note, createdAt } }): Entry => ({
+        id: id ?? services.generateId(),
+        trackerId,
+        occurredAt,
+        note,
+        createdAt: createdAt ?? getPastEntryCreatedAt(occurredAt, now),
+      }));
+    await repository.addEntries(batch);
+    addedEntries.push(...batch);
+    await checkpoint(addedEntries.length / plannedEntries.length);
+  }
+
   const trackers = new Map(store.getState().trackers);
   const histories = new Map(store.getState().histories);
-  const totalCount = summarizePlan(plan).entryCount + plan.length;
-  let writtenCount = 0;
-
-  for (const { tracker, isNew, entries } of plan) {
-    if (isNew) {
-      await repository.addTracker(tracker, []);
-      trackers.set(tracker.id, tracker);
-    }
-    // Stored oldest first, entries need no sort at launch.
-    const sortedEntries = [...entries].sort((a, b) => a.occurredAt - b.occurredAt);
-    const allEntries = [...getHistory(histories, tracker.id).entries];
-    for (let offset = 0; offset < sortedEntries.length; offset += BATCH_SIZE) {
-      const batch = sortedEntries
-        .slice(offset, offset + BATCH_SIZE)
-        .map(({ id, occurredAt, note, createdAt }): Entry => ({
-          id: id ?? services.generateId(),
-          trackerId: tracker.id,
-          occurredAt,
-          note,
-          createdAt: createdAt ?? getPastEntryCreatedAt(occurredAt, now),
-        }));
-      await repository.addEntries(tracker.id, batch);
-      allEntries.push(...batch);
-      writtenCount += batch.length;
-      await checkpoint(writtenCount / totalCount);
-    }
-    if (isNew || entries.length > 0) histories.set(tracker.id, createHistory(allEntries));
-    writtenCount += 1;
-    await checkpoint(writtenCount / totalCount);
+  for (const tracker of newTrackers) {
+    trackers.set(tracker.id, tracker);
+    histories.set(tracker.id, createHistory([]));
+  }
+  for (const [trackerId, entries] of groupEntriesByTracker(addedEntries)) {
+    histories.set(
+      trackerId,
+      createHistory([...getHistory(histories, trackerId).entries, ...entries]),
+    );
   }
   store.setState({ trackers, histories });
 }
