@@ -96,9 +96,7 @@ const ANDROID_WIDGET_DEFAULTS = {
 } as const;
 
 const ANDROID_WIDGETS: WithAndroidWidgetsParams = {
-  fonts: [
-    './node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf',
-  ],
+  fonts: ['./assets/fonts/MaterialIconSubset.ttf'],
   widgets: [
     {
       ...ANDROID_WIDGET_DEFAULTS,

@@ -120,7 +120,7 @@ test('Android: the small widget has a configuration activity', () => {
 });
 
 test('Android: the widgets have their icon font', () => {
-  assertResourcesExist('assets/fonts/MaterialCommunityIcons.ttf');
+  assertResourcesExist('assets/fonts/MaterialIconSubset.ttf');
 });
 
 test('Android: every permission of the app and its npm libraries is allowed or blocked', () => {

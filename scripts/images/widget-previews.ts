@@ -3,14 +3,9 @@ import { readFileSync } from 'node:fs';
 import { createTheme } from '../../src/lib/theme';
 import { getWidgetTrackerColors } from '../../src/lib/widgets/colors';
 
-const ICON_DIRECTORY = '@expo/vector-icons/build/vendor/react-native-vector-icons';
-const GLYPH_MAP = JSON.parse(
-  readFileSync(require.resolve(`${ICON_DIRECTORY}/glyphmaps/MaterialCommunityIcons.json`), 'utf8'),
-);
-const ICON_FONT = readFileSync(
-  require.resolve(`${ICON_DIRECTORY}/Fonts/MaterialCommunityIcons.ttf`),
-  'base64',
-);
+const FONT_PATH = '../../assets/fonts/MaterialIconSubset';
+const GLYPH_MAP = JSON.parse(readFileSync(require.resolve(`${FONT_PATH}.json`), 'utf8'));
+const ICON_FONT = readFileSync(require.resolve(`${FONT_PATH}.ttf`), 'base64');
 const THEME = createTheme('ocean', 'light');
 
 const FERNS = { name: 'Water ferns', icon: 'sprout-outline', color: '#34D399', summary: '5 days' };

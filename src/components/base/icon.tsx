@@ -1,25 +1,13 @@
 import Feather from '@expo/vector-icons/Feather';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ComponentProps, ReactNode } from 'react';
 
+import { MATERIAL_CONTROL_ICONS, type MaterialControlIconName } from '@/constants/control-icons';
 import { useTheme } from '@/hooks/use-theme';
 import type { ForegroundToken } from '@/lib/theme';
 
-/** MaterialCommunityIcons glyphs for controls that Feather has no icon for. */
-const EXTRA_ICON_NAMES = [
-  'auto-fix',
-  'calendar-plus-outline',
-  'code-braces',
-  'creation-outline',
-  'gesture-tap-hold',
-  'infinity',
-  'palette-outline',
-  'sleep',
-  'swap-vertical',
-] as const;
+import { MaterialIcon } from './material-icon';
 
-type ExtraIconName = (typeof EXTRA_ICON_NAMES)[number];
-export type IconName = ComponentProps<typeof Feather>['name'] | ExtraIconName;
+export type IconName = ComponentProps<typeof Feather>['name'] | MaterialControlIconName;
 
 interface IconProps {
   name: IconName;
@@ -29,15 +17,15 @@ interface IconProps {
   color?: string;
 }
 
-function isExtraIconName(name: IconName): name is ExtraIconName {
-  return EXTRA_ICON_NAMES.includes(name as ExtraIconName);
+function isMaterialIconName(name: IconName): name is MaterialControlIconName {
+  return MATERIAL_CONTROL_ICONS.includes(name as MaterialControlIconName);
 }
 
 export function Icon({ name, size = 20, tone = 'text', color }: IconProps): ReactNode {
   const theme = useTheme();
   const props = { 'aria-hidden': true, size, color: color ?? theme[tone] };
-  return isExtraIconName(name) ? (
-    <MaterialCommunityIcons name={name} {...props} />
+  return isMaterialIconName(name) ? (
+    <MaterialIcon name={name} {...props} />
   ) : (
     <Feather name={name} {...props} />
   );

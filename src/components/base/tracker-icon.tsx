@@ -1,10 +1,11 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LAYOUT } from '@/constants/layout';
 import { useTrackerPalette } from '@/hooks/use-theme';
 import { resolveIconName } from '@/lib/tracker-icons';
+
+import { MaterialIcon } from './material-icon';
 
 interface TrackerIconProps {
   icon: string;
@@ -14,9 +15,7 @@ interface TrackerIconProps {
 
 /** Draws `icon` in exactly `color`. */
 export function TrackerIcon({ icon, color, size }: TrackerIconProps): ReactNode {
-  return (
-    <MaterialCommunityIcons aria-hidden name={resolveIconName(icon)} size={size} color={color} />
-  );
+  return <MaterialIcon aria-hidden name={resolveIconName(icon)} size={size} color={color} />;
 }
 
 /** Draws `icon` on a rounded square, both derived from the tracker's `color`. */

@@ -1,7 +1,7 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { MaterialIcon } from '../base/material-icon';
 import {
   easeOut,
   getOpacity,
@@ -43,7 +43,7 @@ function Leaf({ progress, palette, particle, index }: ParticleProps): ReactNode 
   });
   return (
     <Animated.View style={[getParticleFrame(particle), style]}>
-      <MaterialCommunityIcons
+      <MaterialIcon
         name={index % 3 === 1 ? 'leaf-maple' : 'leaf'}
         size={size}
         color={index % 3 === 2 ? palette.icon : palette.fill}

@@ -1,7 +1,7 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { MaterialIcon } from '../base/material-icon';
 import {
   getOpacity,
   getParticleFrame,
@@ -40,7 +40,7 @@ function Star({ progress, palette, particle, index }: ParticleProps): ReactNode 
   });
   return (
     <Animated.View style={[getParticleFrame(particle), style]}>
-      <MaterialCommunityIcons name="star-four-points" size={size} color={palette.fill} />
+      <MaterialIcon name="star-four-points" size={size} color={palette.fill} />
     </Animated.View>
   );
 }

@@ -3,7 +3,6 @@ import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Mediu
 import { IBMPlexMono_600SemiBold } from '@expo-google-fonts/ibm-plex-mono/600SemiBold';
 import { IBMPlexMono_700Bold } from '@expo-google-fonts/ibm-plex-mono/700Bold';
 import Feather from '@expo/vector-icons/Feather';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { useEffect, type ReactNode } from 'react';
 
@@ -12,6 +11,7 @@ import { useActions, useAppState, useServices } from '@/hooks/use-app';
 
 import { Button } from '../base/button';
 import { ConfirmProvider } from '../base/confirm-provider';
+import { MaterialIcon } from '../base/material-icon';
 import { RestoreOfferNotice } from '../recovery/restore-offer-notice';
 import { NoticeScreen } from './notice-screen';
 
@@ -21,7 +21,7 @@ const FONT_SOURCES = {
   [FONTS.semibold]: IBMPlexMono_600SemiBold,
   [FONTS.bold]: IBMPlexMono_700Bold,
   ...Feather.font,
-  ...MaterialCommunityIcons.font,
+  ...MaterialIcon.font,
 };
 
 /** Keeps the splash up until data and fonts have loaded, then shows `children` or a notice. */

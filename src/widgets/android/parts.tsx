@@ -1,6 +1,5 @@
 'use no memo';
 
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { JSX } from 'react';
 import {
   FlexWidget,
@@ -17,8 +16,10 @@ import { getWidgetTrackerColors } from '@/lib/widgets/colors';
 import { formatWidgetLabel, type WidgetCount } from '@/lib/widgets/count';
 import type { WidgetTracker } from '@/lib/widgets/snapshot';
 
+import glyphMap from '../../../assets/fonts/MaterialIconSubset.json';
+
 /** The font file that app.config.ts copies into the Android assets. */
-const ICON_FONT = 'MaterialCommunityIcons';
+const ICON_FONT = 'MaterialIconSubset';
 
 export function getTrackerClickProps(tracker: WidgetTracker, count: WidgetCount): ClickActionProps {
   return {
@@ -90,7 +91,7 @@ export function WidgetTile({
   theme: Theme;
 }): JSX.Element {
   const { tile, icon } = getWidgetTrackerColors(tracker.color, theme);
-  const codePoint = Number(MaterialCommunityIcons.glyphMap[resolveIconName(tracker.icon)]);
+  const codePoint = glyphMap[resolveIconName(tracker.icon)];
   return (
     <FlexWidget
       style={{
