@@ -11,7 +11,7 @@ const PAGE_STYLES = `
   [data-testid='switch'] > div + div { width: 27px !important; height: 27px !important; margin: 2px !important; background: #fff !important; }
   [data-testid='switch'] > div + div[style*='margin-left: -'] { margin-left: -29px !important; }
   /* A covered screen keeps its layout, as on a phone. Rows of no height would all be mounted. */
-  [aria-hidden='true'][style*='display: none'] { display: flex !important; content-visibility: hidden; }
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
   * { scrollbar-width: none; -webkit-tap-highlight-color: transparent; }
   :focus { outline: none; }
 `;
