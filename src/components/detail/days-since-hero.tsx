@@ -6,7 +6,7 @@ import { useDateFormats } from '@/hooks/use-date-formats';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTrackerPalette } from '@/hooks/use-theme';
 import { getDayNumber } from '@/lib/days';
-import { formatDaysSince } from '@/lib/history/captions';
+import { formatDaysSince, IMPLAUSIBLE_DAY_CAPTION } from '@/lib/history/captions';
 import type { History } from '@/lib/history/history';
 import { getTrackerStatus } from '@/lib/history/status';
 import type { Tracker } from '@/lib/model';
@@ -113,7 +113,7 @@ export function DaysSinceHero({ tracker, history, loggedEntryId }: DaysSinceHero
       </AppText>
       {isLastDayImplausible && (
         <AppText variant="control" tone="attention">
-          Check this date
+          {IMPLAUSIBLE_DAY_CAPTION}
         </AppText>
       )}
     </View>

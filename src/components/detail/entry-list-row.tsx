@@ -6,6 +6,7 @@ import { useToday } from '@/hooks/use-app';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDateFormats } from '@/hooks/use-date-formats';
 import { isImplausibleDay } from '@/lib/days';
+import { IMPLAUSIBLE_DAY_CAPTION } from '@/lib/history/captions';
 import type { EntryRow } from '@/lib/history/entry-rows';
 import { formatDayCount, joinLabelParts } from '@/lib/text';
 
@@ -32,7 +33,7 @@ export function EntryListRow({
   const formats = useDateFormats();
   const time = formats.formatTime(entry.occurredAt);
   const isImplausible = isImplausibleDay(day, today);
-  const caption = isImplausible ? 'Check this date' : formatInterval(intervalDays);
+  const caption = isImplausible ? IMPLAUSIBLE_DAY_CAPTION : formatInterval(intervalDays);
   return (
     <CardSegment isFirst={isFirstInGroup} isLast={isLastInGroup}>
       <Touchable

@@ -5,7 +5,7 @@ import { useToday } from '@/hooks/use-app';
 import { useDateFormats } from '@/hooks/use-date-formats';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useTrackerPalette } from '@/hooks/use-theme';
-import { formatDaysSince } from '@/lib/history/captions';
+import { formatDaysSince, IMPLAUSIBLE_DAY_CAPTION } from '@/lib/history/captions';
 import type { DueFields } from '@/lib/history/due';
 import type { History } from '@/lib/history/history';
 import { getTrackerStatus } from '@/lib/history/status';
@@ -48,7 +48,7 @@ export function TrackerCardView({
   const hasReminder = tracker.reminderMode !== 'off' && !tracker.archived;
   const lastDate =
     history.lastDay === null ? null : formats.formatShortDate(history.lastDay, today);
-  const dateCaption = isLastDayImplausible ? 'Check this date' : lastDate;
+  const dateCaption = isLastDayImplausible ? IMPLAUSIBLE_DAY_CAPTION : lastDate;
   const count = daysSince !== null && <CardCount daysSince={daysSince} isInline={isLargeText} />;
   const label = joinLabelParts([
     tracker.name,

@@ -7,6 +7,7 @@ import { MIN_ESTIMATE_ENTRY_COUNT, type Estimate } from './history';
 const MAX_RELATIVE_DAY_COUNT = 7;
 const MIN_RANGE_SAMPLE_SIZE = 4;
 
+export const IMPLAUSIBLE_DAY_CAPTION = 'Check this date';
 export const ZERO_INTERVAL_CAPTION = 'Often more than once a day';
 
 /** `Today`, `1 day since`, `Never logged` */
