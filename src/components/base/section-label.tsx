@@ -3,6 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text';
 
+/** Puts the content of a `trailing` button on the label's line, inside its 44 pt target. */
+export const SECTION_ACTION_STYLE = { paddingTop: 10 };
+
 interface SectionLabelProps {
   label: string;
   /** A caption or a text button at the end of the row. */

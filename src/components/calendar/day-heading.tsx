@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDateFormats } from '@/hooks/use-date-formats';
 import type { CalendarData } from '@/lib/calendar/calendar-data';
 import type { DayNumber } from '@/lib/days';
 
-import { SectionLabel } from '../base/section-label';
+import { SECTION_ACTION_STYLE, SectionLabel } from '../base/section-label';
 import { TextButton } from '../base/text-button';
 
 /** Names the selected day, and offers a new entry on it unless it is in the future. */
@@ -31,7 +30,7 @@ export function DayHeading({ day, data }: { day: DayNumber; data: CalendarData }
             icon="plus"
             label="Add entry"
             onPress={() => openEntryForm(firstTracker.id)}
-            style={styles.button}
+            style={SECTION_ACTION_STYLE}
           />
         )
       }
@@ -40,4 +39,3 @@ export function DayHeading({ day, data }: { day: DayNumber; data: CalendarData }
 }
 
 // Aligns the button's text with the label, which has more padding above than below.
-const styles = StyleSheet.create({ button: { paddingTop: 10 } });

@@ -5,6 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../base/app-text';
 import { Icon } from '../base/icon';
 import { formatOptionLabel } from '../base/option-button';
+import { SECTION_ACTION_STYLE } from '../base/section-label';
 import { Touchable } from '../base/touchable';
 
 const SECTOR_COUNT = 12;
@@ -49,5 +50,5 @@ export function CustomColorButton({ isLocked, onPress }: CustomColorButtonProps)
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: 10 },
+  button: { flexDirection: 'row', alignItems: 'center', gap: 6, ...SECTION_ACTION_STYLE },
 });

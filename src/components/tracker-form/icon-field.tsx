@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import type { IconDefinition } from '@/constants/tracker-icons';
 import { useAppState } from '@/hooks/use-app';
@@ -9,7 +8,7 @@ import type { TrackerDraft } from '@/lib/drafts';
 import { getSuggestedIcons } from '@/lib/style-options';
 import { resolveIconName } from '@/lib/tracker-icons';
 
-import { SectionLabel } from '../base/section-label';
+import { SECTION_ACTION_STYLE, SectionLabel } from '../base/section-label';
 import { TextButton } from '../base/text-button';
 import { IconGrid, useIconGridLayout } from './icon-grid';
 import { IconSheet } from './icon-sheet';
@@ -48,7 +47,7 @@ export function IconField({ savedIcon }: { savedIcon: string | undefined }): Rea
             label="See all"
             aria-label="See all icons"
             onPress={() => setIsSheetOpen(true)}
-            style={styles.action}
+            style={SECTION_ACTION_STYLE}
           />
         }
       />
@@ -63,5 +62,3 @@ export function IconField({ savedIcon }: { savedIcon: string | undefined }): Rea
     </>
   );
 }
-
-const styles = StyleSheet.create({ action: { paddingTop: 10 } });

@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useAppState } from '@/hooks/use-app';
 import { archiveOtherTrackers, getActiveIndexes, needsActiveSlot } from '@/lib/import/active-limit';
@@ -12,7 +11,7 @@ import type { ImportPreview } from '@/store/transfer/transfer-actions';
 
 import { Button } from '../base/button';
 import { CardSegment } from '../base/card-segment';
-import { SectionLabel } from '../base/section-label';
+import { SECTION_ACTION_STYLE, SectionLabel } from '../base/section-label';
 import { TextButton } from '../base/text-button';
 import { LIST_PROPS } from '../layout/list-props';
 import { ScreenFooter, useContentPadding } from '../layout/screen';
@@ -79,7 +78,7 @@ export function PreviewList({
                 <TextButton
                   label={isExpanded ? 'Show fewer' : `Show all ${formatNumber(issues.length)}`}
                   onPress={() => setIsExpanded(!isExpanded)}
-                  style={styles.expandButton}
+                  style={SECTION_ACTION_STYLE}
                 />
               )
             }
@@ -133,5 +132,3 @@ export function PreviewList({
     </>
   );
 }
-
-const styles = StyleSheet.create({ expandButton: { paddingTop: 10 } });
